@@ -146,7 +146,7 @@
 みる@ichidan: try doing | mencoba | ကြည့်
 みせる@ichidan: show by doing | membuktikan | ပြ
 いく@godan: go on doing; away from here | terus; menjauh | သွား
-くる@kuru: come to; go and come back | mulai; pergi lalu kembali | လာ
+くる@irregular: come to; go and come back | mulai; pergi lalu kembali | လာ
 あげる@ichidan: do for someone | melakukan untuk orang lain | ပေး (သူများအတွက်)
 さしあげる@ichidan: do for someone (humble) | melakukan untuk orang lain (merendah) | ပေး (နှိမ့်ချပုံ)
 やる@godan: do for a child or an animal | melakukan untuk anak atau hewan | ပေး (ငယ်သူအတွက်)
