@@ -34,7 +34,13 @@ export function statusOf(station: StationId, standing: Standing): StationStatus 
 
 export const isSkipped = (station: StationId, standing: Standing) => heightOf(station) < heightOf(standing.start);
 
-export type Completion = { units: number; unitsDone: number; percent: number; examOpen: boolean };
+export type Completion = {
+  units: number;
+  unitsDone: number;
+  percent: number;
+  examOpen: boolean /** Moves with every lesson, where `percent` waits for a whole unit. */;
+  lessonShare: number;
+};
 
 export function completionOf(
   station: StationOutline,
@@ -46,7 +52,19 @@ export function completionOf(
     ? units.length
     : units.filter((unit) => unit.lessons.every((lesson) => doneLessons.has(lesson.id))).length;
   const percent = units.length > 0 ? Math.floor((unitsDone * 100) / units.length) : 0;
-  return { units: units.length, unitsDone, percent, examOpen: percent >= 80 };
+  const lessons = units.flatMap((unit) => unit.lessons);
+  const lessonShare = lessons.filter((lesson) => doneLessons.has(lesson.id)).length / (lessons.length || 1);
+  return { units: units.length, unitsDone, percent, examOpen: percent >= 80, lessonShare };
+}
+
+/** The chapter that each skill has reached, with the one before and the one after. */
+export function chaptersAhead(course: CourseMap, doneLessons: ReadonlySet<string>, standing: Standing): string[] {
+  const chapters = course.stations.flatMap((station) => station.chapters);
+  const ids = Object.values(course.bySkill).flatMap((lessons) => {
+    const next = lessons.find((lesson) => !doneLessons.has(lesson.id) && !isSkipped(lesson.station, standing));
+    return next ? chapters.slice(Math.max(0, next.chapterNumber - 2), next.chapterNumber + 1).map(({ id }) => id) : [];
+  });
+  return [...new Set(ids)];
 }
 
 export function knowledgeOf(course: CourseMap, cards: ReadonlyMap<string, Card>, standing: Standing): Knows {

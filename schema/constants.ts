@@ -28,5 +28,8 @@ export type Slip = (typeof SLIPS)[number];
 
 export const DAILY_MINUTES = [5, 10, 15, 20] as const;
 
+/** "Five more minutes" can be asked for up to this. */
+export const LONGEST_DAY_MINUTES = 720;
+
 /** In code points, after trimming. */
 export const NOTE_LIMIT = 1000;

@@ -1,6 +1,6 @@
 // What a learner stores, on the device and the server. Times are epoch milliseconds.
 import { z } from "zod";
-import { GRADES, LANGUAGES, NOTE_LIMIT, SKILLS, SLIPS, STATIONS } from "./constants";
+import { GRADES, LANGUAGES, LONGEST_DAY_MINUTES, NOTE_LIMIT, SKILLS, SLIPS, STATIONS } from "./constants";
 
 const id = z.string().min(1).max(100);
 const time = z.int().nonnegative();
@@ -75,7 +75,11 @@ const exam = z.object({
 });
 
 /** The learner's choices for one day. Its blocks are derived from these and the study done. */
-const dailyPlan = z.object({ id: studyDay, minutes: z.int().min(5).max(240), cannotListen: z.boolean() });
+const dailyPlan = z.object({
+  id: studyDay,
+  minutes: z.int().min(5).max(LONGEST_DAY_MINUTES),
+  cannotListen: z.boolean(),
+});
 
 /** One sitting. Progress, XP, the streak and pace are sums of these, so two devices' work adds up. */
 const studyBlock = z.object({

@@ -1,5 +1,6 @@
-import { isKatakana, toKana, toRomaji } from "wanakana";
+import { isKatakana, toKana } from "wanakana";
 import type { KanaItem, KanjiItem } from "@/schema/course";
+import { romajiOf } from "../annotation";
 import { present, uniqueBy } from "../collections";
 import { foldKatakana, soundOf } from "../kana";
 import { pick, shuffled } from "../random";
@@ -36,14 +37,14 @@ const misreadingOptions = (misreadings: Misreading[]): Option[] =>
 
 const revealKana = ({ item, pack }: Kana): Reveal => ({
   glyph: item.sample ?? item.text,
-  meaning: item.sample ? { en: toRomaji(item.sample) } : item.meaning,
+  meaning: item.sample ? { en: romajiOf(item.sample) } : item.meaning,
   clip: { pack, id: item.audio },
   why: item.hint,
 });
 
 /** Known letters of the same script and length, look-alikes first, no two of which sound the same. */
 function kanaDistractors({ item }: Kana, { material, knows, random }: Context): Candidate[] {
-  const lookAlikes = item.lookAlikes.map((text) => ({ id: `kana:${text}`, text, meaning: { en: toRomaji(text) } }));
+  const lookAlikes = item.lookAlikes.map((text) => ({ id: `kana:${text}`, text, meaning: { en: romajiOf(text) } }));
   const others = itemsOfType(material, "kana").flatMap((other) => (other.item.sample ? [] : [other.item]));
   const fitting = [
     ...lookAlikes.map((each) => others.find(({ id }) => id === each.id) ?? each),

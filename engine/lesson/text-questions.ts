@@ -28,7 +28,7 @@ export function textQuestion(itemId: string, lines: Line[], question: TextQuesti
   );
 }
 
-const wordsOf = ({ en }: Localized) => en.toLowerCase().match(/[a-z']+/g) ?? [];
+const wordsOf = ({ en }: Localized): string[] => en.toLowerCase().match(/[a-z']+/g) ?? [];
 
 /** Translations that mostly share their words may say the same thing. */
 function nearlyTheSame(a: Localized, b: Localized): boolean {

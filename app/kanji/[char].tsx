@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from "expo-router";
+import { KanjiDetailScreen } from "@/components/kanji/detail-screen";
+
+export default function KanjiRoute() {
+  const { char } = useLocalSearchParams<{ char: string }>();
+  return <KanjiDetailScreen char={char} />;
+}

@@ -1,0 +1,1 @@
+export { KanjiBrowserScreen as default } from "@/components/kanji/browser-screen";

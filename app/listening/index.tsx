@@ -1,0 +1,1 @@
+export { DialogueListScreen as default } from "@/components/listening/dialogue-list-screen";

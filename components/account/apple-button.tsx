@@ -1,0 +1,2 @@
+/** Sign in with Apple exists only on iOS. */
+export const AppleButton = (_props: { onPress(): void }) => null;

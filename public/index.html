@@ -1,0 +1,21 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <style>
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; background: #ffffff; }
+      #root { display: flex; }
+      @media (prefers-color-scheme: dark) { body { background: #0a0a0b; } }
+    </style>
+  </head>
+  <body>
+    <noscript>Fujimichi needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
