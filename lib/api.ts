@@ -38,13 +38,29 @@ export type Api = {
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
+/** Anything else came from a proxy or a newer server, and has no translation. */
+const KNOWN_ERRORS: Record<ErrorCode, true> = {
+  badRequest: true,
+  invalidEmail: true,
+  wrongCode: true,
+  codeExpired: true,
+  appleFailed: true,
+  unauthorized: true,
+  notFound: true,
+  accountDeleted: true,
+  tooLarge: true,
+  rateLimited: true,
+  mailFailed: true,
+  server: true,
+};
+
 function readReply<T>(status: number, text: string): Result<T> {
   if (status === 401) return fail("unauthorized");
   try {
     const body = JSON.parse(text);
     if (status === 200) return succeed(body);
-    const { error, message }: Partial<ErrorReply> = body;
-    return fail(error && message ? error : "server");
+    const { error }: ErrorReply = body;
+    return fail(KNOWN_ERRORS[error] === true ? error : "server");
   } catch {
     // A proxy or a Wi-Fi sign-in page answered.
     return fail("server");

@@ -62,7 +62,13 @@ async function exchangeUntilLevel(outbox: Outbox, api: Api, token: string, isWan
 }
 
 /** Pushes and pulls until the device and the server agree. After a failure, call it again. */
-export async function syncOutbox(outbox: Outbox, api: Api, token: string, isWanted = () => true, mayMakeRoom = true): Promise<Result> {
+export async function syncOutbox(
+  outbox: Outbox,
+  api: Api,
+  token: string,
+  isWanted = () => true,
+  mayMakeRoom = true,
+): Promise<Result> {
   try {
     return await exchangeUntilLevel(outbox, api, token, isWanted);
   } catch (error) {

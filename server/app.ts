@@ -28,7 +28,8 @@ const limitBody = (maxSize: number) =>
   bodyLimit({
     maxSize,
     onError() {
-      throw new Refusal("tooLarge", `The body is over ${maxSize} bytes`);
+      // The rest of the body is never read, so the connection cannot serve another request.
+      throw new Refusal("tooLarge", `The body is over ${maxSize} bytes`, { Connection: "close" });
     },
   });
 

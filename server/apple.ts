@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { AppleRequest } from "@/schema/wire";
 import { logError } from "./log";
 import { Refusal } from "./refusal";
-import { type Settings } from "./settings";
+import type { Settings } from "./settings";
 
 const APPLE_ISSUER = "https://appleid.apple.com";
 const APPLE_TIMEOUT_MS = 4000;

@@ -4,6 +4,12 @@ export function logError(activity: string, error: unknown): void {
   for (let link = error; link instanceof Error; link = link.cause) {
     kinds.push([link.name, (link as NodeJS.ErrnoException).code].filter(Boolean).join(" "));
   }
-  const frames = error instanceof Error ? error.stack?.split(error.message).pop()?.match(/^ {4}at .*$/gm) : null;
+  const frames =
+    error instanceof Error
+      ? error.stack
+          ?.split(error.message)
+          .pop()
+          ?.match(/^ {4}at .*$/gm)
+      : null;
   console.error([`${activity} failed: ${kinds.join(", caused by ")}`, ...(frames ?? [])].join("\n"));
 }

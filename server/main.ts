@@ -15,18 +15,20 @@ ${describeSettings()}`;
 async function serve() {
   const settings = readSettings(process.env);
   const { port, stop } = await startServer(settings);
-  let stopping: Promise<void> | undefined;
+  let stopping = false;
   for (const signal of ["SIGINT", "SIGTERM"]) {
     // Under npm, one Ctrl+C arrives twice.
     process.on(signal, () => {
-      stopping ??= stop().then(() => process.exit(0));
+      if (!stopping) void stop().then(() => process.exit(0));
+      stopping = true;
     });
   }
 
   const host = ["0.0.0.0", "::"].includes(settings.HOST) ? "localhost" : settings.HOST;
   console.log(settings.DATABASE_URL ? "Data is kept in PostgreSQL." : `Data is kept in ${settings.DATA_DIR}`);
   if (!settings.SMTP_URL) console.log("SMTP_URL is not set, so sign-in codes will be printed here.");
-  if (!hasWebApp(settings.WEB_DIR)) console.log(`There is no web app in ${settings.WEB_DIR}; serving the backend only.`);
+  if (!hasWebApp(settings.WEB_DIR))
+    console.log(`There is no web app in ${settings.WEB_DIR}; serving the backend only.`);
   console.log(`Fujimichi is at http://${host.includes(":") ? `[${host}]` : host}:${port}`);
 }
 

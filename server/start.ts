@@ -9,7 +9,7 @@ import { openDatabase } from "./database";
 import { loadHasher } from "./keys";
 import { logError } from "./log";
 import { createMailer } from "./mail";
-import { type Settings } from "./settings";
+import type { Settings } from "./settings";
 
 const SWEEP_EVERY_MS = 3_600_000;
 const SHUTDOWN_GRACE_MS = 3000;

@@ -10,3 +10,4 @@ process.on("message", (milliseconds: number) => {
   process.send?.("moved");
 });
 process.on("disconnect", () => process.exit(1));
+process.channel?.unref();

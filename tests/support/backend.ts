@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { createApi } from "@/lib/api";
 import { runServer } from "./backend-process";
 import { startSmtp } from "./smtp";
 
@@ -26,6 +27,7 @@ export async function startBackend(settings: Record<string, string | undefined> 
 
   return {
     url,
+    api: createApi(url),
     dataDir,
     inbox: smtp.inbox,
     /** The mail has arrived by the time `/auth/email/start` answers. */
