@@ -5,7 +5,7 @@ import type { SubtitleTimes } from "./course";
 import { type Row, type TableName, tableSchemas } from "./records";
 
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
-export const MAX_RECORDS_PER_PUSH = 500;
+const MAX_RECORDS_PER_PUSH = 500;
 
 const BURMESE_ZERO = 0x1040;
 

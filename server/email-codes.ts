@@ -8,7 +8,7 @@ import { Refusal } from "./refusal";
 import type { Services } from "./services";
 import { signInCodes } from "./tables";
 
-export const CODE_TRIES = 5;
+const CODE_TRIES = 5;
 
 /** Never looks at accounts, so neither the reply nor its timing shows whether the address has one. */
 export async function sendCode(services: Services, email: string, language: Language): Promise<CodeDelivery> {
