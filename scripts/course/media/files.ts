@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { MEDIA_CACHE } from "./paths";
 
 export const sha256 = (data: string | Uint8Array): string => createHash("sha256").update(data).digest("hex");
 
@@ -13,11 +14,10 @@ export function filesUnder(folder: string, ending: string): string[] {
     .map((name) => join(folder, name));
 }
 
-/** Leaves an equal file alone, and never leaves half a file behind when the build is stopped. */
-export function writeIfChanged(path: string, content: string | Uint8Array): void {
-  if (existsSync(path) && readFileSync(path).equals(Buffer.from(content))) return;
-  mkdirSync(dirname(path), { recursive: true });
-  const partial = `${path}.${process.pid}.partial`;
-  writeFileSync(partial, content);
-  renameSync(partial, path);
-}
+/** Puts the code that shapes an output into its cache key, so that editing the code rebuilds the output. */
+export const hashOfSources = (folder: string, ...names: string[]): string =>
+  sha256(Buffer.concat(names.map((name) => readFileSync(join(folder, name)))));
+
+/** Where the result of these inputs is kept, without a file ending. */
+export const cachePath = (kind: string, ...inputs: unknown[]): string =>
+  join(MEDIA_CACHE, kind, sha256(JSON.stringify(inputs)).slice(0, 32));

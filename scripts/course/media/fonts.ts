@@ -2,9 +2,11 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import subsetFont from "subset-font";
-import { filesUnder, writeIfChanged } from "./files";
-import { COURSE_DIR, FONT_DIR } from "./paths";
-import { sourceFile } from "./sources";
+import { readJson, writeFile } from "../files";
+import { ROOT, SHARDS } from "../paths";
+import { SOURCES, unpack } from "../sources/download";
+import { filesUnder } from "./files";
+import { FONTS } from "./paths";
 
 const range = (first: number, last: number) =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, step) => first + step));
@@ -16,15 +18,13 @@ const BURMESE = `${range(0x1000, 0x109f)}${range(0xa9e0, 0xa9ff)}${range(0xaa60,
 
 /** KANJIDIC2 gives the jōyō kanji grades 1 to 8. */
 function joyoKanji(): string {
-  const entries: { literal: string; grade?: number }[] = JSON.parse(
-    readFileSync(sourceFile("kanjidic2-json@0.1.0", "KANJIS.json"), "utf8"),
-  );
+  const entries = readJson<{ literal: string; grade?: number }[]>(join(unpack(SOURCES.kanjidic), "KANJIS.json"));
   return entries.flatMap(({ literal, grade }) => (grade && grade <= 8 ? [literal] : [])).join("");
 }
 
 function courseCharacters(): string {
   const characters = new Set<string>();
-  for (const path of filesUnder(COURSE_DIR, ".json")) {
+  for (const path of filesUnder(SHARDS, ".json")) {
     for (const character of readFileSync(path, "utf8")) if (character >= " ") characters.add(character);
   }
   return [...characters].sort().join("");
@@ -45,10 +45,10 @@ async function main() {
 
   const lacking = new Set(course + joyo);
   for (const [name, family, file, characters] of fonts) {
-    const folder = join("node_modules/@expo-google-fonts", family);
+    const folder = join(ROOT, "node_modules/@expo-google-fonts", family);
     const font = await subsetFont(readFileSync(join(folder, `${file}.ttf`)), characters, { targetFormat: "truetype" });
-    writeIfChanged(join(FONT_DIR, `${name}.ttf`), font);
-    writeIfChanged(join(FONT_DIR, `${family}-licence.txt`), readFileSync(join(folder, "LICENSE_FONT")));
+    writeFile(join(FONTS, `${name}.ttf`), font);
+    writeFile(join(FONTS, `${family}-licence.txt`), readFileSync(join(folder, "LICENSE_FONT")));
     const covered = new Face(new Blob(new Uint8Array(font).buffer)).collectUnicodes();
     for (const codePoint of covered) lacking.delete(String.fromCodePoint(codePoint));
     console.log(`${name}.ttf: ${covered.length} characters, ${Math.round(font.length / 1000)} KB`);

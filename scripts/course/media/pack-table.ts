@@ -1,5 +1,3 @@
-import { AUDIO_DIR } from "./paths";
-
 /**
  * The source of db/audio-packs.ts. Metro needs literal paths. `require` of a sound yields only its address,
  * and `import()` gives each index a chunk of its own on the web.
@@ -7,8 +5,8 @@ import { AUDIO_DIR } from "./paths";
 export function packTableSource(packIds: string[]): string {
   const rows = packIds.map(
     (id) => `  ${/^[a-z]+$/.test(id) ? id : JSON.stringify(id)}: {
-    asset: () => require("../${AUDIO_DIR}/${id}.mp3"),
-    index: () => import("../${AUDIO_DIR}/${id}.json"),
+    asset: () => require("../assets/audio/${id}.mp3"),
+    index: () => import("../assets/audio/${id}.json"),
   },
 `,
   );

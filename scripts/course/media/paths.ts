@@ -1,9 +1,9 @@
-// npm runs scripts from the project root, so every path is relative to it.
-export const COURSE_DIR = "assets/course";
-export const AUDIO_DIR = "assets/audio";
-export const FONT_DIR = "assets/fonts";
-export const VIDEO_DIR = "server/videos";
-export const RECORDING_DIR = "content/recordings";
-export const CAST_FILE = "content/cast.yaml";
-export const PACK_TABLE_FILE = "db/audio-packs.ts";
-export const CACHE_DIR = ".cache/media";
+import { join } from "node:path";
+import { CONTENT, ROOT } from "../paths";
+
+export const AUDIO = join(ROOT, "assets/audio");
+export const FONTS = join(ROOT, "assets/fonts");
+export const VIDEOS = join(ROOT, "server/videos");
+export const RECORDINGS = join(CONTENT, "recordings");
+export const PACK_TABLE = join(ROOT, "db/audio-packs.ts");
+export const MEDIA_CACHE = join(ROOT, ".cache/course-media");
