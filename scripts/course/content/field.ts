@@ -78,12 +78,3 @@ const SHAPES: Record<string, string> = {
 function toValue({ text, items, entries }: YamlNode): unknown {
   return text ?? items?.map(toValue) ?? (entries && Object.fromEntries(entries.map(([k, node]) => [k, toValue(node)])));
 }
-
-/** Pairs the syllabus's keys with the file's entries, and reports those that only one of them has. */
-export function entriesFor(keys: string[], section: Field): [string, Field][] {
-  for (const [key, field] of section.entries)
-    if (!keys.includes(key)) field.report(`${key} is not in this chapter's syllabus`);
-  const missing = keys.filter((key) => !section.get(key).exists);
-  if (missing.length > 0) section.report(`in the syllabus but with no entry: ${missing.join(" ")}`);
-  return keys.filter((key) => !missing.includes(key)).map((key) => [key, section.get(key)]);
-}

@@ -1,12 +1,9 @@
-import type { StationId } from "@/schema/constants";
 import type { Localized } from "@/schema/course";
 import { rubyFaults } from "../japanese/ruby";
 import type { Field } from "./field";
 
 /** Whether a value must have Indonesian and Burmese, or may be English alone. */
 export type Languages = "all" | "english";
-
-export const hasAllLanguages = (station: StationId) => ["FOOT", "N5", "N4"].includes(station);
 
 const BURMESE = /[\u1000-\u109f]/;
 const BURMESE_FAULTS: [RegExp, string][] = [

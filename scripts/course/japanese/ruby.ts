@@ -40,14 +40,3 @@ export function annotate(spelling: string, kana: string): Ruby {
   if (!match) return pieces.length === 1 ? spelling : `${spelling}[${hiragana(kana)}]`;
   return pieces.map((piece, index) => (isRun(index) ? `${piece}[${match[index + 1]}]` : piece)).join("");
 }
-
-/** The pieces that cannot be divided: a run with its reading, or any other single character. */
-export const rubyUnits = (ruby: Ruby): string[] => ruby.match(new RegExp(`${ANNOTATED.source}|.`, "gu")) ?? [];
-
-/** Drops the focus marks and the spaces between tokens, and keeps those around romaji and symbols. */
-export const compact = (text: string): Ruby =>
-  text
-    .replace(/[<>]/g, "")
-    .replace(new RegExp(String.raw`(?<=[\u3000-\uffff\]]) +(?=[\u3000-\uffff]|${RUN}\[)`, "gu"), "")
-    .replace(/(?<=\]) +(?=\P{ASCII})/gu, "")
-    .trim();

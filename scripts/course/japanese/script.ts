@@ -16,10 +16,3 @@ export const isKana = (text: string) => /^[ぁ-ゖァ-ヺー]+$/.test(text);
 export const hasKanji = (text: string) => KANJI.test(text);
 export const kanjiIn = (text: string) => [...text].filter((char) => char !== "々" && hasKanji(char));
 export const hasJapanese = (text: string) => /[ぁ-ゖァ-ヺ\p{Script=Han}]/u.test(text);
-
-/** Undoes the voicing that compounds add: がいしゃ and ぽん become かいしゃ and ほん. */
-export const unvoiced = (kana: string) =>
-  kana
-    .normalize("NFD")
-    .replace(/^(.)[\u3099\u309a]/, "$1")
-    .normalize("NFC");
