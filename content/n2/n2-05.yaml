@@ -412,6 +412,7 @@ passages:
       - ¶ 審査[しんさ] には 三週間[さんしゅうかん] ほど を 要[よう]します。: Screening requires about three weeks.
       - 記載[きさい] に 不備[ふび] が あった 場合[ばあい] は 電話[でんわ] で ご 連絡[れんらく]します が、 その 日[ひ] から 十日[とおか] 以内[いない] に 訂正[ていせい] が ない 時[とき] は、 申請[しんせい] を 取[と]り消[け]した もの と します。: If your entries are incomplete we will phone you; if they are not corrected within ten days of that call, the application will be treated as withdrawn.
       - なお、 ほか の 自治体[じちたい] へ 転出[てんしゅつ]する 場合[ばあい] は、 速[すみ]やか に 届[とど]け出[で]て ください。: If you move to another municipality, please notify us without delay.
+      - 詳[くわ]しい 内容[ないよう] は、 市役所[しやくしょ] の 入[い]り口[ぐち] にも 掲示[けいじ]して あります。: The details are also posted at the entrance of the city office.
     questions:
       - ask: この 手当[てあて] を 申請[しんせい]できる の は どの 人[ひと] です か。 全員[ぜんいん]、 税金[ぜいきん] は 払[はら]って います。
         right: 市[し] の アパート に 二年[にねん] 住[す]む 二十八歳[にじゅうはっさい] の 人[ひと]
