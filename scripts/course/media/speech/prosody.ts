@@ -13,10 +13,13 @@ export type PitchTarget = { logHz: number; weight: number };
 
 const SHORTEST_MS: Record<Style, { mora: number; nasal: number; long: number }> = {
   letter: { mora: 240, nasal: 300, long: 240 },
-  word: { mora: 140, nasal: 140, long: 160 },
+  word: { mora: 140, nasal: 140, long: 170 },
   sentence: { mora: 0, nasal: 70, long: 105 },
 };
 const RISING_VOWEL_MS = 130;
+
+/** The voices drawl a word's last vowel, which would make くろ sound like くろう. */
+const LONGEST_SHORT_VOWEL_MS = 115;
 
 /** The MP3 encoder adds about 70 ms of silence at each end. */
 const EDGE_MS = 30;
@@ -60,7 +63,9 @@ export function holdLengths(segments: Segment[], natural: Durations, style: Styl
     const isVowel = segments[index + 1]?.mora?.spoken !== mora.spoken;
     // A letter's extra time all goes to its vowel, or た would sound like った.
     const extra = style === "letter" ? (isVowel ? missing : 0) : (missing * own) / whole;
-    return stretch(states, Math.max(own + extra, mora.rises && isVowel ? RISING_VOWEL_MS / FRAME_MS : 0));
+    const isShortVowel = style === "word" && isVowel && !isLong && sound.length > 1;
+    const held = Math.min(own + extra, isShortVowel ? LONGEST_SHORT_VOWEL_MS / FRAME_MS : Infinity);
+    return stretch(states, Math.max(held, mora.rises && isVowel ? RISING_VOWEL_MS / FRAME_MS : 0));
   });
 }
 
