@@ -2,6 +2,7 @@ n1-01:
   title: Changing jobs | Pindah kerja | အလုပ်ပြောင်းခြင်း
   goal: Explain your career and why you want a new post | Menjelaskan riwayat karier dan alasan melamar posisi baru | ကိုယ့်အလုပ်အတွေ့အကြုံနဲ့ ရာထူးသစ် လျှောက်ရတဲ့ အကြောင်းရင်းကို ရှင်းပြနိုင်မယ်
   words:
+    半年[はんとし] 去[さ]る 喜[よろこ]び 高[たか]める 知[し]り合[あ]う
     辞職[じしょく] 従来[じゅうらい] 若手[わかて] 幹部[かんぶ] 一切[いっさい]@adverb
     向上[こうじょう] 部門[ぶもん] 経緯[けいい] 報酬[ほうしゅう] 地元[じもと]
     意向[いこう] 軌道[きどう] 公募[こうぼ] 所属[しょぞく] 定年[ていねん]
@@ -33,6 +34,7 @@ n1-02:
   title: Leading a meeting | Memimpin rapat | အစည်းအဝေး ဦးဆောင်ခြင်း
   goal: Steer a team from disagreement to a decision | Mengarahkan tim dari beda pendapat menuju keputusan | သဘောထားကွဲနေတဲ့ အဖွဲ့ကို ဆုံးဖြတ်ချက်ရအောင် ဦးဆောင်နိုင်မယ်
   words:
+    深[ふか]める 引[ひ]っ張[ぱ]る 適当[てきとう] 語[かた]る 前日[ぜんじつ]
     構想[こうそう] 是正[ぜせい] 主導[しゅどう] 開催[かいさい] 成果[せいか]
     進展[しんてん] 趣旨[しゅし] 態勢[たいせい] 権限[けんげん] 意図[いと]
     主催[しゅさい] 取[と]りまとめる 単独[たんどく] 懸念[けねん] 枠[わく]
@@ -64,6 +66,7 @@ n1-03:
   title: The care plan | Rencana perawatan | ပြုစုစောင့်ရှောက်ရေး အစီအစဉ်
   goal: Report a resident's condition and argue for care with dignity | Melaporkan kondisi penghuni dan mengusulkan perawatan yang bermartabat | ဘိုးဘွားရဲ့ အခြေအနေကို တင်ပြပြီး ဂုဏ်သိက္ခာရှိတဲ့ ပြုစုမှုကို အဆိုပြုနိုင်မယ်
   words:
+    温[あたた]まる 閉[と]じる 努[つと]める 日記[にっき] 嫌[きら]う
     措置[そち] 意思[いし] 骨髄[こつずい] 受[う]け止[と]める 高齢[こうれい]
     看護[かんご] 対話[たいわ] 終始[しゅうし]@adverb 長寿[ちょうじゅ] 拘束[こうそく]
     自主[じしゅ] 視覚[しかく] 頻繁[ひんぱん] 裸[はだか] 奉仕[ほうし]
@@ -112,7 +115,7 @@ n1-04:
     むかむか 癒[い]やす 腎不全[じんふぜん] 脳梗塞[のうこうそく] 処方箋[しょほうせん]
     頭蓋骨[ずがいこつ] 潰瘍[かいよう] げっそり 問診[もんしん] こじらせる
     斑点[はんてん] 縫合[ほうごう] ひりひり かぶれる 咽頭[いんとう]
-  kanji: 胞肺遺症患診糖尿顕胎菌腸撲剖妊泌施癒粘膜併腺腫瘍視鏡篤捻栓痘疫腎梗箋蓋斑縫咽
+  kanji: 胞肺遺症患診糖尿顕胎菌腸撲剖妊娠泌施癒粘膜併腺腫瘍視鏡篤捻栓痘疫腎梗箋蓋斑縫咽
   grammar:
     ni-wa-oyobanai: 〜には 及[およ]ばない
     nai-tomo-kagiranai: 〜ない とも 限[かぎ]らない
@@ -124,6 +127,7 @@ n1-05:
   title: Applying for permanent residence | Mengajukan izin tinggal tetap | အမြဲတမ်းနေထိုင်ခွင့် လျှောက်ခြင်း
   goal: Read official rules and put an application in order | Membaca peraturan resmi dan melengkapi permohonan | ရုံးစည်းမျဉ်းတွေကို ဖတ်ပြီး လျှောက်လွှာကို ပြည့်စုံအောင် ပြင်ဆင်နိုင်မယ်
   words:
+    専門家[せんもんか] 市内[しない] 勤務先[きんむさき] センター 申請書[しんせいしょ]
     虞[おそれ] 職員[しょくいん] 居住[きょじゅう] 特例[とくれい] 名簿[めいぼ]
     施行[しこう] 加入[かにゅう] 暫定[ざんてい] 認可[にんか] 届[とど]け出[で]
     遵守[じゅんしゅ] 庁舎[ちょうしゃ] 現行[げんこう] 附属[ふぞく] 本名[ほんみょう]
@@ -184,6 +188,7 @@ n1-07:
   title: Formal thanks and apologies | Terima kasih dan permintaan maaf resmi | တရားဝင် ကျေးဇူးတင်ခြင်းနဲ့ တောင်းပန်ခြင်း
   goal: Write a formal letter and answer a serious complaint | Menulis surat resmi dan menanggapi keluhan serius | ရုံးသုံးစာ ရေးပြီး ကြီးလေးတဲ့ တိုင်ကြားချက်ကို ဖြေရှင်းနိုင်မယ်
   words:
+    当社[とうしゃ] 皆様[みなさま] 注文[ちゅうもん] 日頃[ひごろ] 通常[つうじょう]
     賠償[ばいしょう] 謝礼[しゃれい] 不服[ふふく] 繁栄[はんえい] 冒頭[ぼうとう]@noun
     名誉[めいよ] 料亭[りょうてい] 痛感[つうかん] 最善[さいぜん] 接待[せったい]
     好意[こうい] 遺憾[いかん] 何[なん]とも 披露[ひろう] 敬称[けいしょう]
@@ -201,7 +206,7 @@ n1-07:
     わきまえる 不手際[ふてぎわ] 所存[しょぞん] 旦那[だんな] エチケット
     ひとえに 被[こうむ]る お詫[わ]び 謙譲[けんじょう] 主賓[しゅひん]
     拙[つたな]い 粗品[そしな] 些細[ささい] 挨拶状[あいさつじょう] 賜[たまわ]る
-  kanji: 娠唯賠償謝冒誉亭憾披賀慮呈乞裁恩赦懇仰惜諾仁添衷謹慎旦那謙賓拙粗挨拶賜
+  kanji: 唯賠償謝冒誉亭憾披賀慮呈乞裁恩赦懇仰惜諾仁添衷謹慎旦那謙賓拙粗挨拶賜
   grammar:
     te-yamanai: 〜て やまない
     no-itari: 〜の 至[いた]り
