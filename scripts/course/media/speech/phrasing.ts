@@ -2,18 +2,23 @@ import { kanjiIn } from "@/engine/ruby";
 import type { AlignedMora } from "./align";
 import { isDependent } from "./sounds";
 import type { AccentPhrase, Sound, SpeechToken } from "./types";
-import { isInsideWord } from "./written";
+import { isInsideWord, lemmaMorae } from "./written";
 
 /** The dictionary's accent for a token that is exactly its dictionary form. */
 export type AccentOf = (token: SpeechToken) => number | undefined;
 
 type SoundedMora = AlignedMora & { sound: Sound };
 
-/** True where the draft ran two tokens into one morpheme or cut a word that is written in kana. */
-export function isMiscut(mora: AlignedMora): boolean {
-  if (!isInsideWord(mora) || !mora.draft) return false;
-  if (mora.index === 0) return !mora.draft.opensMorpheme;
-  return mora.draft.opensPhrase && kanjiIn(mora.token.text).length === 0;
+/** True where the draft ran a word written in kana into the one before it, or cut it in two. */
+export function isMiscut({ token, index, kana, draft }: AlignedMora): boolean {
+  const { gloss, text } = token;
+  if (!draft || !gloss || gloss.kind === "function" || gloss.text.includes("〜") || kanjiIn(text).length > 0)
+    return false;
+  const isSetPhrase = gloss.kind === "word" && gloss.wordClass === "expression";
+  if (index === 0) return isSetPhrase ? !draft.opensPhrase : !draft.opensMorpheme;
+  // A set phrase may have several accent phrases, but none that is only its last mora.
+  const lemma = lemmaMorae(token);
+  return draft.opensPhrase && lemma[index] === kana && (!isSetPhrase || index === lemma.length - 1);
 }
 
 const isFreeNoun = ({ gloss }: SpeechToken) => gloss?.wordClass === "noun" && !gloss.text.includes("〜");
@@ -35,7 +40,9 @@ function accentOfPhrase(morae: SoundedMora[], accentOf: AccentOf): number {
   const listed = first?.index === 0 && !isCompound && word.some(({ misread }) => misread) && accentOf(first.token);
   if (listed) return Math.min(listed, morae.length);
 
-  const drafted = morae.findIndex(({ draft }, index) => draft?.accented && (listed !== 0 || index >= word.length));
+  const drafted = morae.findIndex(
+    (mora, index) => mora.draft?.accented && !isMiscut(mora) && (listed !== 0 || index >= word.length),
+  );
   const [before, mora] = [morae[drafted - 1], morae[drafted]];
   // The draft can put the fall on ん or ー, where it belongs one mora earlier.
   const isOnTail = before && mora && mora.offset === undefined && isDependent(mora.sound, before.sound);

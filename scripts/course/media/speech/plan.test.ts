@@ -113,6 +113,11 @@ describe("a word in kana", () => {
   });
 });
 
+test("phrases follow the tokens where the draft cuts kana in the wrong place", () => {
+  const tokens = [word("いちど", "adverb"), word("おねがい", "expression")];
+  expect(say(tokens, "いち:イチ どお:ドー:2 +ねがい:ネガイ")).toBe("ichido onegai");
+});
+
 test("punctuation gives sentences, pauses and the rise of a question", () => {
   const sentences = writtenSentences([{ text: "ああ、そうですか。「いつ」ですか。ほんと？" }]);
   expect(sentences.map(({ text, rises }) => [text, rises])).toEqual([
