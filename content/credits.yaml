@@ -24,7 +24,7 @@ KanjiVG:
   licence: CC BY-SA 3.0
   texts: data/licences/cc-by-sa-3.0.txt
 Kanjium:
-  use: Levels, look-alike kanji and pitch accents, by Uros Ozvatic | Level, kanji yang mirip, dan aksen nada, oleh Uros Ozvatic | အဆင့်၊ ဆင်တူ ခန်းဂျီးနဲ့ အသံ အနိမ့်အမြင့် (Uros Ozvatic)
+  use: Levels, look-alike kanji and pitch accents, by Uros O. | Level, kanji yang mirip, dan aksen nada, oleh Uros O. | အဆင့်၊ ဆင်တူ ခန်းဂျီးနဲ့ အသံ အနိမ့်အမြင့် (Uros O.)
   url: https://github.com/mifunetoshiro/kanjium
   date: from jisho 2.0.1
   licence: CC BY-SA 4.0

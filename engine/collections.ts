@@ -21,3 +21,12 @@ export function uniqueBy<T>(values: readonly T[], key: (value: T) => string): T[
   const seen = new Set<string>();
   return values.filter((value) => seen.size < seen.add(key(value)).size);
 }
+
+/** Remembers the result for each object for as long as the object lives. */
+export function memoised<Key extends object, T>(compute: (key: Key) => T): (key: Key) => T {
+  const results = new WeakMap<Key, T>();
+  return (key) => {
+    if (!results.has(key)) results.set(key, compute(key));
+    return results.get(key) as T;
+  };
+}

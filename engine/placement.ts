@@ -42,9 +42,10 @@ export function afterPlacementAnswer(run: PlacementRun, result: PlacementAnswer[
   if (direction === 0) return { ...run, answers, rightInARow, wrongAtLevel, over: full };
 
   const level = clamp(run.level + direction, 1, 5);
-  // A move that is blocked at either end counts as a reversal, or the test would run to 40 there.
-  const reverses = level === run.level || direction === -run.direction;
-  const here = (run.reversals[run.level] ?? 0) + Number(reverses);
+  // A move that is blocked at either end has to count, or the test would run to 40 there. Counting it whole
+  // stops after four early slips, which placed some learners two stations low.
+  const reversal = level === run.level ? 0.5 : Number(direction === -run.direction);
+  const here = (run.reversals[run.level] ?? 0) + reversal;
   const reversals = { ...run.reversals, [run.level]: here };
   return {
     answers,

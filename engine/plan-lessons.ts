@@ -1,4 +1,4 @@
-import { SKILLS, type Skill, type Slip } from "@/schema/constants";
+import { SKILLS, type Skill, type Slip, STATIONS } from "@/schema/constants";
 import { clamp, ranked, recordOf, sum } from "./collections";
 import { addsCards, type MappedLesson } from "./course-map";
 import type { Learner } from "./plan";
@@ -71,7 +71,10 @@ class DayDraft {
     const { course, history, canListen } = learner;
     this.secondsLeft = room.seconds;
     this.skills = SKILLS.filter((skill) => canListen || skill !== "listening");
-    this.waiting = recordOf(SKILLS, (skill) => course.bySkill[skill].filter((lesson) => !this.isBehind(lesson)));
+    const isSkippedAt = recordOf(STATIONS, (station) => isSkipped(station, learner.standing));
+    this.waiting = recordOf(SKILLS, (skill) =>
+      course.bySkill[skill].filter((lesson) => !isSkippedAt[lesson.station] && !history.doneLessons.has(lesson.id)),
+    );
     this.workLeft = recordOf(SKILLS, (skill) => sum(this.waiting[skill].map((lesson) => lesson.seconds)));
     this.gaps = { ...history.gaps };
     this.overdue = { ...room.overdue };
@@ -176,7 +179,9 @@ class DayDraft {
     const chapterOf = (each: Skill) => this.waiting[each][0]?.chapterNumber ?? Number.POSITIVE_INFINITY;
     const chaptersAhead = this.waiting[skill][0] ? chapterOf(skill) - Math.min(...SKILLS.map(chapterOf)) : 0;
     const urge = share * (this.teachesKana(skill) ? 2 : 1) + this.weaknessOf(skill);
-    return urge / (1 + this.timesToday[skill]) / (1 + chaptersAhead / 2);
+    const previous = this.planned.at(-1) ?? this.learner.history.today.find((block) => block.finished);
+    const monotony = 1 + this.timesToday[skill] + Number(previous?.skill === skill);
+    return urge / monotony / (1 + chaptersAhead / 2);
   }
 
   private weaknessOf(skill: Skill): number {
@@ -193,10 +198,6 @@ class DayDraft {
   private canPractise(skill: Skill): boolean {
     const source = addsCards(skill) ? skill : "vocab";
     return this.waiting[source].length < this.learner.course.bySkill[source].length;
-  }
-
-  private isBehind(lesson: MappedLesson): boolean {
-    return this.learner.history.doneLessons.has(lesson.id) || isSkipped(lesson.station, this.learner.standing);
   }
 
   private isReady(lesson: MappedLesson): boolean {

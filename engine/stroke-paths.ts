@@ -3,7 +3,7 @@ import type { Stroke } from "./strokes";
 
 /** KanjiVG draws on a square of this side. */
 export const GRID = 109;
-const POINTS = 24;
+const POINTS = 16;
 
 export function strokeOfPath(path: string): Stroke {
   const curve = new svgPathProperties(path);

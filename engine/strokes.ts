@@ -1,4 +1,4 @@
-import { sum } from "./collections";
+import { memoised, sum } from "./collections";
 
 /** From 0 to 1 across the canvas. */
 export type Point = [x: number, y: number];
@@ -12,27 +12,35 @@ const SHORTEST_SHARE = 0.25;
 const SAMPLES = 12;
 
 const minus = (a: Point, b: Point): Point => [a[0] - b[0], a[1] - b[1]];
-const distance = (a: Point, b: Point) => Math.hypot(...minus(a, b));
+const distance = (a: Point, b: Point) => ((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2) ** 0.5;
 const mean = (values: number[]) => sum(values) / (values.length || 1);
-const centreOf = (points: Point[]): Point => [mean(points.map(([x]) => x)), mean(points.map(([, y]) => y))];
-const segmentsOf = (stroke: Stroke) => stroke.slice(1).map((to, index) => ({ from: stroke[index] ?? to, to }));
-const lengthOf = (stroke: Stroke) => sum(segmentsOf(stroke).map(({ from, to }) => distance(from, to)));
+const centreOf = (points: Point[]): Point => [
+  mean(points.map((point) => point[0])),
+  mean(points.map((point) => point[1])),
+];
+const segmentLengths = (stroke: Stroke) => stroke.map((point, index) => distance(stroke[index - 1] ?? point, point));
+const lengthOf = (stroke: Stroke) => sum(segmentLengths(stroke));
 
 /** The point that lies `share` of the way along the stroke. */
-export function pointAlong(stroke: Stroke, share: number): Point {
-  let left = lengthOf(stroke) * share;
-  for (const { from, to } of segmentsOf(stroke)) {
-    const length = distance(from, to);
-    if (length > 0 && left <= length) {
+export function pointAlong(stroke: Stroke, share: number, lengths = segmentLengths(stroke)): Point {
+  let left = sum(lengths) * share;
+  for (let index = 1; index < stroke.length; index++) {
+    const from = stroke[index - 1];
+    const to = stroke[index];
+    const length = lengths[index];
+    if (!from || !to || !length) continue;
+    if (left <= length)
       return [from[0] + ((to[0] - from[0]) * left) / length, from[1] + ((to[1] - from[1]) * left) / length];
-    }
     left -= length;
   }
   return stroke.at(-1) ?? [0, 0];
 }
 
-const resampled = (stroke: Stroke) =>
-  Array.from({ length: SAMPLES }, (_, index) => pointAlong(stroke, index / (SAMPLES - 1)));
+// Every check compares against the same guide strokes again.
+const resampled = memoised((stroke: Stroke) => {
+  const lengths = segmentLengths(stroke);
+  return Array.from({ length: SAMPLES }, (_, index) => pointAlong(stroke, index / (SAMPLES - 1), lengths));
+});
 
 function withinTolerance(drawn: Stroke, guide: Stroke): boolean {
   const [start, end, guideStart, guideEnd] = [drawn[0], drawn.at(-1), guide[0], guide.at(-1)];
@@ -52,7 +60,7 @@ function withinTolerance(drawn: Stroke, guide: Stroke): boolean {
 function misfit(drawn: Point[], guide: Point[]): number {
   const gaps = drawn.map((point, index) => minus(point, guide[index] ?? point));
   const shift = centreOf(gaps);
-  return mean(gaps.map((gap) => Math.hypot(...gap) + distance(gap, shift)));
+  return mean(gaps.map((gap) => distance(gap, [0, 0]) + distance(gap, shift)));
 }
 
 /**

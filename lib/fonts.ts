@@ -1,11 +1,3 @@
-export const FONT_FILES = {
-  latin: require("../assets/fonts/inter.ttf"),
-  "latin-bold": require("../assets/fonts/inter-bold.ttf"),
-  burmese: require("../assets/fonts/burmese.ttf"),
-  "burmese-bold": require("../assets/fonts/burmese-bold.ttf"),
-  japanese: require("../assets/fonts/japanese.ttf"),
-};
-
 export type Script = "latin" | "burmese" | "japanese";
 
 const JAPANESE = "\\u2e80-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\uff00-\\uffef\\u{20000}-\\u{2fa1f}";

@@ -71,7 +71,9 @@ async function prepare(): Promise<LessonState> {
       { ...sources, id, planned, pace: learner.history.pace, canListen: learner.canListen },
       surroundings,
     );
-    if (!isFinished(run)) return { status: "open", run, surroundings };
+    if (isFinished(run)) continue;
+    persist(() => savePausedLesson(db, run, now));
+    return { status: "open", run, surroundings };
   }
   return { status: "nothing" };
 }

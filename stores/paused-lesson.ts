@@ -17,7 +17,9 @@ export const clearPausedLesson = (db: UserDb) => db.local.remove(KEY);
 export function pausedLessonIn(db: UserDb, learner: Learner, now: number): LessonRun | undefined {
   const paused = db.local.get<Paused>(KEY);
   if (paused?.day !== studyDayOf(now)) return undefined;
-  const { planned } = paused.run;
+  const { planned, index, verdict, checked } = paused.run;
+  // One that was only glanced at gives way to the plan as it now stands.
+  if (index === 0 && !verdict && !checked && planned.kind === "lesson") return undefined;
   if (planned.kind !== "lesson") return paused.run;
   // Another device may have finished it, or a placement skipped it.
   const lesson = learner.course.lessons.get(planned.lessonId);

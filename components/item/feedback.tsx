@@ -54,7 +54,7 @@ export function Feedback({ question, verdict, quiet }: Props) {
         </View>
         {glyph && (
           <View className="flex-row flex-wrap items-end gap-x-3">
-            <Japanese text={glyph} size={24} readings="all" />
+            <Japanese text={glyph} size={24} readings={question.itemId.startsWith("kana:") ? "none" : "all"} />
             {meaning && <Prose text={meaning} className="shrink" untagged />}
           </View>
         )}
@@ -71,7 +71,7 @@ export function Feedback({ question, verdict, quiet }: Props) {
         {chosen?.belongsTo && (
           <View className="flex-row flex-wrap items-end gap-x-2">
             <Caption>{t("feedback.youChose")}</Caption>
-            <Japanese text={chosen.belongsTo.text} size={16} />
+            <Japanese text={chosen.belongsTo.text} size={16} readings={question.hidesReading && "none"} />
             <Prose text={chosen.belongsTo.meaning} size={14} className="shrink" untagged />
           </View>
         )}

@@ -22,7 +22,7 @@ export function GlyphTile({ itemId, text, readings, large, banner }: Props) {
       className={clsx(
         "items-center justify-center rounded-2xl px-5",
         isShort ? "py-2" : "py-5",
-        !banner && "min-w-28 max-w-full self-center",
+        !banner && "min-w-36 max-w-full self-center",
       )}
     >
       <Japanese text={text} size={size} tone="white" readings={readings} centred inert />

@@ -1,6 +1,7 @@
+import { clsx } from "clsx";
 import { View } from "react-native";
 import { Surface } from "@/components/ui/surface";
-import { Caption } from "@/components/ui/text";
+import { Heading } from "@/components/ui/text";
 import type { Question } from "@/engine/lesson/steps";
 import { useTranslate } from "@/hooks/use-translate";
 import { clipsOf, ListenButtons } from "./audio-buttons";
@@ -24,16 +25,9 @@ export function Prompt({ question, filling = "", showsEvidence }: Props) {
   const evidence = showsEvidence ? question.reveal.evidence : undefined;
   return (
     <View className="grow gap-3">
-      <Caption role="heading">{t(`ask.${question.exercise}`)}</Caption>
-      <View className="grow justify-center gap-3">
-        {glyph && (
-          <GlyphTile
-            itemId={question.itemId}
-            text={glyph}
-            readings={question.hidesReading && "none"}
-            large={question.kind === "choice"}
-          />
-        )}
+      <Heading size={16}>{t(`ask.${question.exercise}`)}</Heading>
+      <Surface fill={lines ? "none" : "card"} className={clsx("grow justify-center gap-3", !lines && "p-3")}>
+        {glyph && <GlyphTile itemId={question.itemId} text={glyph} readings={question.hidesReading && "none"} large />}
         {meaning && (
           <Prose
             text={meaning}
@@ -63,7 +57,7 @@ export function Prompt({ question, filling = "", showsEvidence }: Props) {
           </Surface>
         )}
         {ask && ("tokens" in ask ? <Japanese text={ask.tokens} /> : <Prose text={ask} size={18} bold />)}
-      </View>
+      </Surface>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { Prose } from "@/components/item/prose";
 import { Icon } from "@/components/ui/icon";
 import { Body } from "@/components/ui/screen";
 import { Touchable } from "@/components/ui/surface";
-import { Caption } from "@/components/ui/text";
+import { Heading } from "@/components/ui/text";
 import type { MatchPair, MatchQuestion } from "@/engine/lesson/steps";
 import { spellingOf } from "@/engine/ruby";
 import { useClips } from "@/hooks/use-clips";
@@ -63,8 +63,8 @@ export function MatchStep({ question, answered, quiet, onRespond }: StepProps<Ma
 
   return (
     <Body footer={answered}>
-      <Caption role="heading">{t("ask.match")}</Caption>
-      <View className="grow justify-center gap-2">
+      <Heading size={16}>{t("ask.match")}</Heading>
+      <View className="grow justify-end gap-2">
         {question.pairs.map((pair, row) => (
           <View key={pair.id} className="flex-row gap-3">
             {tile("text", pair)}

@@ -7,7 +7,7 @@ import { TextCard } from "@/components/item/text-card";
 import { WritingPad } from "@/components/item/writing-pad";
 import { Button } from "@/components/ui/button";
 import { Body } from "@/components/ui/screen";
-import { Caption } from "@/components/ui/text";
+import { Heading } from "@/components/ui/text";
 import type { Teaching } from "@/engine/lesson/steps";
 import { useLocalize, useTranslate } from "@/hooks/use-translate";
 import { CannotListen } from "./question-step";
@@ -51,7 +51,7 @@ function TraceStep({ step, onNext }: { step: Teaching & { kind: "trace" }; onNex
   );
   return (
     <Body footer={footer} scroll={false} className="pb-0">
-      <Caption role="heading">{`${t("ask.trace")}: ${step.char} ${localize(step.meaning)}`}</Caption>
+      <Heading size={16}>{`${t("ask.trace")}: ${step.char} ${localize(step.meaning)}`}</Heading>
       <WritingPad strokes={step.strokes} guided onComplete={() => setWritten(true)} />
     </Body>
   );

@@ -11,7 +11,7 @@ import { PaletteContext } from "@/hooks/use-palette";
 import { useReminderUpkeep } from "@/hooks/use-reminder-upkeep";
 import { useSyncTriggers } from "@/hooks/use-sync-triggers";
 import { useLanguage, useTranslate } from "@/hooks/use-translate";
-import { FONT_FILES } from "@/lib/fonts";
+import { FONT_FILES } from "@/lib/font-files";
 import { DARK, LIGHT } from "@/lib/palette";
 import { useSession } from "@/stores/session";
 import { useStorage } from "@/stores/user-data";

@@ -1,5 +1,5 @@
 import type { Chapter, Contrasts, Gloss, Glossary, Item, Token } from "@/schema/course";
-import { uniqueBy } from "../collections";
+import { memoised, uniqueBy } from "../collections";
 import type { Random } from "../random";
 import type { Knows } from "../stations";
 
@@ -12,19 +12,24 @@ export type Material = {
   glossary: Glossary;
   items: Map<string, Shelved>;
   /** Every course word that the chapters mention. */
-  words: (Gloss & { id: string })[];
+  words: (Pick<Gloss, "text" | "meaning" | "wordClass"> & { id: string })[];
 };
 
 export type Context = { material: Material; knows: Knows; canListen: boolean; random: Random };
+
+const wordsIn = memoised(({ glossary }: Chapter) =>
+  Object.keys(glossary).flatMap((id) => {
+    const gloss = glossary[id];
+    return gloss?.kind === "word" ? [{ id, text: gloss.text, meaning: gloss.meaning, wordClass: gloss.wordClass }] : [];
+  }),
+);
 
 export function materialOf(chapters: Chapter[], contrasts?: Contrasts): Material {
   // The first chapter is the lesson's own, so its glosses win.
   const glossary: Glossary = Object.assign({}, ...chapters.map((chapter) => chapter.glossary).reverse());
   const items = new Map<string, Shelved>();
   for (const chapter of chapters) for (const item of chapter.items) items.set(item.id, { item, pack: chapter.id });
-  const words: Material["words"] = [];
-  for (const [id, gloss] of Object.entries(glossary)) if (gloss.kind === "word") words.push({ ...gloss, id });
-  return { chapters, contrasts, glossary, items, words };
+  return { chapters, contrasts, glossary, items, words: uniqueBy(chapters.flatMap(wordsIn), ({ id }) => id) };
 }
 
 export function itemsOfType<Type extends Item["type"]>(material: Material, type: Type) {

@@ -1,6 +1,5 @@
-import { LANGUAGES } from "@/schema/constants";
 import type { Localized, Ruby, WordClass } from "@/schema/course";
-import { ranked } from "../collections";
+import { memoised, ranked } from "../collections";
 import { soundOf } from "../kana";
 import { type Random, shuffled } from "../random";
 import { readingOf, spellingOf } from "../ruby";
@@ -9,7 +8,7 @@ import type { ChoiceQuestion, Option } from "./steps";
 export type Candidate = { id: string; text: Ruby; meaning: Localized; wordClass?: WordClass };
 
 export const WRONG_OPTIONS = 3;
-const CANDIDATES_WEIGHED = 40;
+const CANDIDATES_WEIGHED = 24;
 
 const FILLER_WORDS = new Set(
   "to a an the of be in on at for one's someone something and or with up yang di ke dan untuk dengan".split(" "),
@@ -29,61 +28,89 @@ const keywordsOf = (text: string) =>
     return words.length > 0 ? words : [sense];
   });
 
+const termsOf = memoised(({ en, id = "", my = "" }: Localized) => ({
+  senses: [en, id, my].flatMap((text, language) => sensesOf(text).map((sense) => `${language} ${sense}`)),
+  keywords: [en, id].flatMap((text, language) => keywordsOf(text).map((word) => `${language} ${word}`)),
+  burmese: sensesOf(my),
+}));
+
 /** Whether either meaning could pass for the other in any interface language. */
 export function meaningsOverlap(a: Localized, b: Localized): boolean {
-  return LANGUAGES.some((language) => {
-    const [first, second] = [a[language], b[language]];
-    if (!first || !second) return false;
+  const [first, second] = [termsOf(a), termsOf(b)];
+  return (
+    first.keywords.some((word) => second.keywords.includes(word)) ||
     // Burmese has no spaces between words, so one sense inside another is the sign.
-    if (language === "my") {
-      return sensesOf(first).some((x) => sensesOf(second).some((y) => x.includes(y) || y.includes(x)));
-    }
-    const keywords = keywordsOf(first);
-    return keywordsOf(second).some((word) => keywords.includes(word));
-  });
+    first.burmese.some((x) => second.burmese.some((y) => x.includes(y) || y.includes(x)))
+  );
 }
 
 /** Stricter than `meaningsOverlap`: a whole sense is the same. */
 export const areSynonyms = (a: Localized, b: Localized) =>
-  LANGUAGES.some((language) => {
-    const senses = sensesOf(a[language] ?? "");
-    return senses.length > 0 && sensesOf(b[language] ?? "").some((sense) => senses.includes(sense));
-  });
+  termsOf(a).senses.some((sense) => termsOf(b).senses.includes(sense));
+
+/** A cheap first sieve, which saves splitting hundreds of meanings to find one synonym. */
+export function containsASenseOf({ en, id = "", my = "" }: Localized): (other: Localized) => boolean {
+  const senses = [en, id, my].flatMap(sensesOf);
+  return (other) => {
+    const text = `${other.en} ${other.id} ${other.my}`.toLowerCase();
+    return senses.some((sense) => text.includes(sense));
+  };
+}
+
+const shapeOf = memoised(({ text }: Candidate) => {
+  const spelling = spellingOf(text);
+  return { spelling, script: scriptOf(spelling) };
+});
+const heard = memoised(({ text }: Candidate) => soundOf(readingOf(text)));
 
 export const couldBeConfused = (a: Candidate, b: Candidate) =>
-  spellingOf(a.text) === spellingOf(b.text) ||
-  soundOf(readingOf(a.text)) === soundOf(readingOf(b.text)) ||
-  meaningsOverlap(a.meaning, b.meaning);
+  shapeOf(a).spelling === shapeOf(b).spelling || heard(a) === heard(b) || meaningsOverlap(a.meaning, b.meaning);
 
-const VERBS: (WordClass | undefined)[] = ["godan", "ichidan", "irregular"];
-export const familyOf = ({ wordClass }: Candidate) =>
-  VERBS.includes(wordClass) ? "verb" : wordClass === "suru" ? "noun" : wordClass;
+const FAMILIES: Partial<Record<WordClass, string>> = {
+  godan: "verb",
+  ichidan: "verb",
+  irregular: "verb",
+  suru: "noun",
+};
+export const familyOf = ({ wordClass = "other" }: Candidate) => FAMILIES[wordClass] ?? wordClass;
+
+const byFamily = memoised((pool: readonly Candidate[]) => {
+  const families: Record<string, Candidate[]> = {};
+  for (const candidate of pool) {
+    const family = familyOf(candidate);
+    families[family] ??= [];
+    families[family].push(candidate);
+  }
+  return families;
+});
 
 /** Wrong options that cannot be right and that look enough like `target` to give nothing away. */
-export function distractorsFor<T extends Candidate>(target: Candidate, pool: readonly T[], random: Random): T[] {
-  const family = familyOf(target);
-  const kin = pool.filter((candidate) => familyOf(candidate) === family);
-  const spelling = spellingOf(target.text);
+export function distractorsFor(
+  target: Candidate,
+  pool: readonly Candidate[],
+  random: Random,
+  isBarred: (candidate: Candidate) => boolean = () => false,
+): Candidate[] {
+  const { spelling, script } = shapeOf(target);
   const likeness = (candidate: Candidate) => {
-    const other = spellingOf(candidate.text);
-    const sameScript = scriptOf(other) === scriptOf(spelling);
-    const sameEnding = other.at(-1) === spelling.at(-1);
+    const other = shapeOf(candidate);
+    const sameEnding = other.spelling.at(-1) === spelling.at(-1);
+    const lengthGap = Math.abs(other.spelling.length - spelling.length) / 2;
     const meaningGap = Math.abs(Math.log(candidate.meaning.en.length / target.meaning.en.length));
-    return Number(sameScript) * 2 + Number(sameEnding) - Math.abs(other.length - spelling.length) / 2 - meaningGap;
+    return Number(other.script === script) * 2 + Number(sameEnding) - lengthGap - meaningGap;
   };
-  const best = (candidates: readonly T[]) =>
-    ranked(sampleOf(candidates, random), (candidate) => likeness(candidate) + random() * 1.5);
 
-  const chosen: T[] = [];
-  const take = (candidates: T[], upTo: number) => {
-    for (const candidate of candidates) {
-      if (chosen.length >= upTo) return;
-      if (![target, ...chosen].some((other) => couldBeConfused(other, candidate))) chosen.push(candidate);
+  const chosen: Candidate[] = [];
+  const takeFrom = (candidates: readonly Candidate[]) => {
+    for (const candidate of ranked(sampleOf(candidates, random), (each) => likeness(each) + random() * 1.5)) {
+      if (chosen.length >= WRONG_OPTIONS) return;
+      if (!isBarred(candidate) && ![target, ...chosen].some((other) => couldBeConfused(other, candidate)))
+        chosen.push(candidate);
     }
   };
-  take(best(kin), WRONG_OPTIONS);
+  takeFrom(byFamily(pool)[familyOf(target)] ?? []);
   // Two options of the same class give away less than three of mixed ones.
-  if (chosen.length < WRONG_OPTIONS - 1) take(best(pool), WRONG_OPTIONS);
+  if (chosen.length < WRONG_OPTIONS - 1) takeFrom(pool);
   return chosen;
 }
 

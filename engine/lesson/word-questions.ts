@@ -1,10 +1,12 @@
 import type { WordItem } from "@/schema/course";
+import { memoised } from "../collections";
 import { shuffled } from "../random";
 import { kanjiIn, readingOf, spellingOf } from "../ruby";
 import type { Context, Shelved } from "./context";
 import {
   areSynonyms,
   choiceOf,
+  containsASenseOf,
   couldBeConfused,
   distractorsFor,
   japaneseOption,
@@ -20,7 +22,7 @@ const clipOf = ({ item, pack }: Word) => ({ pack, id: item.audio });
 
 const revealOf = (word: Word): Reveal => ({ glyph: word.item.text, meaning: word.item.meaning, clip: clipOf(word) });
 
-const knownWords = ({ material, knows }: Context) => material.words.filter((word) => knows(word.id));
+const knownWords = memoised(({ material, knows }: Context) => material.words.filter((word) => knows(word.id)));
 
 function askMeaning(word: Word, context: Context, byEar: boolean) {
   const { item } = word;
@@ -56,7 +58,6 @@ export function meaningWord(word: Word, context: Context) {
 export function fillGap({ item, pack }: Word, context: Context) {
   const sentence = item.example;
   const inSentence = new Set(sentence.tokens.map((token) => token.ref));
-  const pool = knownWords(context).filter((word) => !inSentence.has(word.id));
   // The word may come twice, and the second would show the answer.
   const tokens = sentence.tokens.map((token) => (token.ref === item.id ? { ...token, focus: true as const } : token));
   return choiceOf(
@@ -67,7 +68,7 @@ export function fillGap({ item, pack }: Word, context: Context) {
       reveal: { sentence, clip: sentence.audio ? { pack, id: sentence.audio } : undefined },
     },
     japaneseOption(item.text),
-    japaneseOptions(distractorsFor(item, pool, context.random)),
+    japaneseOptions(distractorsFor(item, knownWords(context), context.random, ({ id }) => inSentence.has(id))),
     context.random,
   );
 }
@@ -86,11 +87,13 @@ export function typeWord(word: Word, { material, knows }: Context): TypedQuestio
     ...item.otherReadings,
     ...(standsAlone ? taughtKanji.flatMap(({ allReadings }) => [...allReadings.on, ...allReadings.kun]) : []),
   ];
+  const mayShareASense = containsASenseOf(item.meaning);
   const rivals: Rival[] = [
     ...otherReadings.map((answer): Rival => ({ answer, reason: "other-reading" })),
     ...material.words
-      .filter((other) => other.id !== item.id && other.wordClass === item.wordClass)
-      .filter((other) => areSynonyms(other.meaning, item.meaning))
+      .filter(
+        (other) => other.id !== item.id && mayShareASense(other.meaning) && areSynonyms(other.meaning, item.meaning),
+      )
       .map((other): Rival => ({ answer: readingOf(other.text), reason: "synonym" })),
   ];
   return {

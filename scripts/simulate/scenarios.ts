@@ -17,7 +17,7 @@ const BASIC_HIRAGANA = [
 export const eveningOf = (day: number) => timeOnDay(addDays("2027-01-04", day), "20:00");
 
 /** Two years with missed days and a three-week break. Every planner gets the same calendar. */
-export function twoYears(course: BuiltCourse, planner: keyof typeof PLANNERS, profile: Profile) {
+function twoYears(course: BuiltCourse, planner: keyof typeof PLANNERS, profile: Profile) {
   const student = new Student(course, PLANNERS[planner], profile);
   const calendar = seededRandom("calendar", JSON.stringify(profile));
   const budget = profile.minutes * 60;
@@ -50,6 +50,12 @@ export function twoYears(course: BuiltCourse, planner: keyof typeof PLANNERS, pr
     cards: student.cards.size,
     retained: student.memory.retained(eveningOf(DAYS + 30), 0.8),
   };
+}
+
+export function compare(course: BuiltCourse, profile: Profile) {
+  const ours = twoYears(course, "fujimichi", profile);
+  const over = (planner: keyof typeof PLANNERS) => ours.retained / twoYears(course, planner, profile).retained;
+  return { ...ours, overNaive: over("naive"), overAnki: over("anki") };
 }
 
 /** Studies every day until `isDone`, and returns the days and minutes that it took. */

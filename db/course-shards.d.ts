@@ -1,0 +1,1 @@
+export const courseShards: Record<string, () => Promise<{ default: unknown }>>;
