@@ -14,10 +14,16 @@ const onNode = (displayName, testMatch) => ({
 });
 
 const onPhone = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/**/*.test.tsx"],
   resolver: "react-native-worklets/jest/resolver.js",
-  transform: { "\\.mjs$": "babel-jest" },
+  transform: {
+    "\\.m?[jt]sx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "metro", platform }, plugins: ["@babel/plugin-transform-dynamic-import"] },
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages})`],
   moduleNameMapper: { "\\.css$": "<rootDir>/tests/support/empty.js", ...alias },
   modulePathIgnorePatterns: ignoredFolders,

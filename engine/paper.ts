@@ -9,6 +9,8 @@ import { type Random, shuffled } from "./random";
 import { rubyOf } from "./ruby";
 import { heightOf, type Knows } from "./stations";
 
+/** How many of a station's chapters one paper draws on. */
+export const EXAM_CHAPTERS = 10;
 const ROUNDS = 12;
 
 /** A test assumes everything up to its station, so only later kanji get furigana. */

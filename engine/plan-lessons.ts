@@ -32,6 +32,8 @@ const SHORTEST_PRACTICE_SECONDS = 40;
 const TRIMMED = 0.75;
 const STRETCHED = 1.3;
 const WEAK_BELOW_ACCURACY = 0.78;
+/** Every other skill waits for the letters. */
+const KANA_URGENCY = 3;
 
 export const SKILL_OF_SLIP: Record<Slip, Skill> = {
   "long-vowel": "listening",
@@ -178,7 +180,7 @@ class DayDraft {
     const share = this.workLeft[skill] / (sum(Object.values(this.workLeft)) || 1);
     const chapterOf = (each: Skill) => this.waiting[each][0]?.chapterNumber ?? Number.POSITIVE_INFINITY;
     const chaptersAhead = this.waiting[skill][0] ? chapterOf(skill) - Math.min(...SKILLS.map(chapterOf)) : 0;
-    const urge = share * (this.teachesKana(skill) ? 2 : 1) + this.weaknessOf(skill);
+    const urge = share * (this.teachesKana(skill) ? KANA_URGENCY : 1) + this.weaknessOf(skill);
     const previous = this.planned.at(-1) ?? this.learner.history.today.find((block) => block.finished);
     const monotony = 1 + this.timesToday[skill] + Number(previous?.skill === skill);
     return urge / monotony / (1 + chaptersAhead / 2);

@@ -22,7 +22,7 @@ export function dueCards(cards: ReadonlyMap<string, Card>, now: number): Card[] 
 export const byUrgency = (due: Card[]): Card[] =>
   ranked(due, (card) => (card.state === "review" ? -card.intervalDays : card.seenAt));
 
-/** Items that placement skipped and that have never been reviewed, highest station first. */
+/** Items that placement skipped and that have never been reviewed, from the top down, as the latest are the shakiest. */
 export function refresherIds(
   course: CourseMap,
   cards: ReadonlyMap<string, Card>,
@@ -31,7 +31,7 @@ export function refresherIds(
 ): string[] {
   const ids: string[] = [];
   for (const station of course.stations.filter(({ id }) => isSkipped(id, standing)).reverse()) {
-    for (const chapter of station.chapters) {
+    for (const chapter of [...station.chapters].reverse()) {
       if (ids.length >= count) return ids.slice(0, count);
       for (const lesson of chapter.lessons) {
         if (addsCards(lesson.skill)) for (const id of lesson.items) if (!cards.has(id)) ids.push(id);

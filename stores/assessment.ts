@@ -3,14 +3,13 @@ import { loadChapter, loadCourseMap, loadExamBank } from "@/db/course";
 import { addsCards, unitsOf } from "@/engine/course-map";
 import { BLOCK_SIZE, finishExam, newExam, stageOf } from "@/engine/exam";
 import { materialOf } from "@/engine/lesson/context";
-import { drawChapters, drawQuestions, knowsUpTo } from "@/engine/paper";
+import { drawChapters, drawQuestions, EXAM_CHAPTERS, knowsUpTo } from "@/engine/paper";
 import { seededRandom } from "@/engine/random";
 import { heightOf } from "@/engine/stations";
 import type { Skill, StationId } from "@/schema/constants";
 import type { Exam, Placement } from "@/schema/records";
 import { persist } from "./user-data";
 
-const EXAM_CHAPTERS = 10;
 const PLACEMENT_CHAPTERS = 2;
 /** More than a placement can ask of one skill at one level. */
 const PLACEMENT_QUESTIONS = 8;

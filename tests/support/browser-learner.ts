@@ -35,6 +35,7 @@ export class BrowserLearner {
           () => sessionStorage.setItem("played", `${Number(sessionStorage.played ?? 0) + 1}`),
           { once: true },
         );
+        this.addEventListener("playing", () => dispatchEvent(new Event("clipplaying")), { once: true });
         return play.call(this);
       };
     });
