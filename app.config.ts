@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", favicon: "./public/icon-192.png" },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true, default: false } }],
+    "expo-router",
     ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["en", "id", "my"] }],

@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from "@/components/settings/credits-screen";
+import { later } from "@/components/later";
+
+export default later("CreditsScreen");

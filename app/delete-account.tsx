@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from "@/components/settings/delete-account-screen";
+import { later } from "@/components/later";
+
+export default later("DeleteAccountScreen");

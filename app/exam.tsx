@@ -1,1 +1,3 @@
-export { ExamScreen as default } from "@/components/exam/exam-screen";
+import { later } from "@/components/later";
+
+export default later("ExamScreen");

@@ -1,1 +1,3 @@
-export { LessonScreen as default } from "@/components/lesson/lesson-screen";
+import { later } from "@/components/later";
+
+export default later("LessonScreen");

@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from "@/components/account/onboarding-screen";
+import { later } from "@/components/later";
+
+export default later("OnboardingScreen");

@@ -1,1 +1,3 @@
-export { PlacementScreen as default } from "@/components/placement/placement-screen";
+import { later } from "@/components/later";
+
+export default later("PlacementScreen");

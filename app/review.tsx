@@ -1,5 +1,3 @@
-import { ReviewScreen } from "@/components/review/review-screen";
+import { later } from "@/components/later";
 
-export default function ReviewRoute() {
-  return <ReviewScreen kind="review" />;
-}
+export default later("ReviewScreen");

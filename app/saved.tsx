@@ -1,1 +1,3 @@
-export { SavedScreen as default } from "@/components/saved/saved-screen";
+import { later } from "@/components/later";
+
+export default later("SavedScreen");

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "@/components/settings/settings-screen";
+import { later } from "@/components/later";
+
+export default later("SettingsScreen");

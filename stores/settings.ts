@@ -26,6 +26,8 @@ function followProfile() {
   const profile = useSession.getState().db?.get("profile", "me");
   if (profile === useSettings.getState().profile) return;
   useSettings.setState(({ language }) => ({ profile, language: profile?.uiLanguage ?? language }));
+  // Welcome then keeps the language after sign-out, and start-up need not ask the system, which is slow.
+  if (profile) persist(() => deviceValues.set(LANGUAGE_KEY, profile.uiLanguage));
 }
 
 let stopFollowing: (() => void) | undefined;
@@ -48,5 +50,5 @@ export function saveProfile(changes: Partial<Profile>): boolean {
 export function chooseLanguage(language: Language): void {
   useSettings.setState({ language });
   if (useSettings.getState().profile) saveProfile({ uiLanguage: language });
-  deviceValues.set(LANGUAGE_KEY, language);
+  else deviceValues.set(LANGUAGE_KEY, language);
 }

@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
-import { ItemScreen } from "@/components/saved/item-screen";
+import { later } from "@/components/later";
 
-export default function ItemRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ItemScreen itemId={id} />;
-}
+export default later("ItemScreen");

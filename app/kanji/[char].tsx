@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
-import { KanjiDetailScreen } from "@/components/kanji/detail-screen";
+import { later } from "@/components/later";
 
-export default function KanjiRoute() {
-  const { char } = useLocalSearchParams<{ char: string }>();
-  return <KanjiDetailScreen char={char} />;
-}
+export default later("KanjiDetailScreen");

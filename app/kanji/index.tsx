@@ -1,1 +1,3 @@
-export { KanjiBrowserScreen as default } from "@/components/kanji/browser-screen";
+import { later } from "@/components/later";
+
+export default later("KanjiBrowserScreen");

@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
-import { PlayerScreen } from "@/components/listening/player-screen";
+import { later } from "@/components/later";
 
-export default function PlayerRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <PlayerScreen itemId={`dialogue:${id}`} />;
-}
+export default later("PlayerScreen");

@@ -1,1 +1,3 @@
-export { DialogueListScreen as default } from "@/components/listening/dialogue-list-screen";
+import { later } from "@/components/later";
+
+export default later("DialogueListScreen");

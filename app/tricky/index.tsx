@@ -1,1 +1,3 @@
-export { TrickyScreen as default } from "@/components/review/tricky-screen";
+import { later } from "@/components/later";
+
+export default later("TrickyScreen");

@@ -1,5 +1,3 @@
-import { ReviewScreen } from "@/components/review/review-screen";
+import { later } from "@/components/later";
 
-export default function TrickyReviewRoute() {
-  return <ReviewScreen kind="tricky" />;
-}
+export default later("TrickyReviewScreen");

@@ -1,7 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
-import { HandwritingScreen } from "@/components/kanji/handwriting-screen";
+import { later } from "@/components/later";
 
-export default function HandwritingRoute() {
-  const { char } = useLocalSearchParams<{ char: string }>();
-  return <HandwritingScreen char={char} />;
-}
+export default later("HandwritingScreen");

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Fuji } from "@/components/item/fuji";
 import { LanguageChoices } from "@/components/item/preference-choices";
+import { usePreloadedScreens } from "@/components/later";
 import { Button } from "@/components/ui/button";
 import { Field, VERBATIM } from "@/components/ui/field";
 import { Body, Frame } from "@/components/ui/screen";
@@ -22,6 +23,8 @@ export function WelcomeScreen() {
   const [email, setEmail] = useState("");
   const [code, setCode] = useState("");
   const [sent, setSent] = useState<CodeDelivery>();
+
+  usePreloadedScreens();
 
   const error = failure && t(`error.${failure}`);
   const askForCode = () =>

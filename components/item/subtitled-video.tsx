@@ -12,7 +12,7 @@ import { Japanese } from "./japanese";
 
 type Props = { url: string; times: SubtitleTimes; lines: Line[]; onError(): void };
 
-export default function SubtitledVideo({ url, times, lines, onError }: Props) {
+export function SubtitledVideo({ url, times, lines, onError }: Props) {
   const t = useTranslate();
   const [subtitled, setSubtitled] = useState(true);
   const player = useVideoPlayer(url, (created) => {

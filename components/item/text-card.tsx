@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState } from "react";
+import { useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Pending } from "@/components/ui/states";
 import { Surface } from "@/components/ui/surface";
@@ -12,9 +12,7 @@ import { clipsOf, ListenButtons } from "./audio-buttons";
 import { NewWords } from "./example";
 import { Lines } from "./lines";
 import { Prose } from "./prose";
-
-// expo-video stays out of the first screen's script.
-const SubtitledVideo = lazy(() => import("./subtitled-video"));
+import { SubtitledVideo } from "./subtitled-video";
 
 type Props = { text: CourseText; pack: string };
 
@@ -56,15 +54,10 @@ function DialogueVideo({ text }: { text: CourseText }) {
   const video = useLoaded(`${text.id} ${online}`, async () =>
     online ? useSession.getState().fetchVideo(text.id.replace("dialogue:", "")) : undefined,
   );
-  const waiting = <Pending shape={[180]} />;
-  if (online && !video.ready) return waiting;
+  if (online && !video.ready) return <Pending shape={[180]} />;
   if (video.value?.ok && !broken) {
     const { url, subtitles } = video.value.value;
-    return (
-      <Suspense fallback={waiting}>
-        <SubtitledVideo url={url} times={subtitles} lines={text.lines} onError={() => setBroken(true)} />
-      </Suspense>
-    );
+    return <SubtitledVideo url={url} times={subtitles} lines={text.lines} onError={() => setBroken(true)} />;
   }
 
   function retry() {

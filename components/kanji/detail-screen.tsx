@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { Chip, Chips } from "@/components/item/chips";
@@ -14,7 +15,8 @@ import { useTranslate } from "@/hooks/use-translate";
 import { openItem } from "@/lib/navigation";
 import { findKanji } from "@/stores/items";
 
-export function KanjiDetailScreen({ char }: { char: string }) {
+export function KanjiDetailScreen() {
+  const { char } = useLocalSearchParams<{ char: string }>();
   const t = useTranslate();
   const itemId = `kanji:${char}`;
   const loaded = useLoaded(char, () => findKanji(char));

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { Absent } from "@/components/item/item-page";
 import { WritingPad } from "@/components/item/writing-pad";
 import { Screen } from "@/components/ui/screen";
@@ -5,7 +6,8 @@ import { useLoaded } from "@/hooks/use-loaded";
 import { useTranslate } from "@/hooks/use-translate";
 import { findStrokes } from "@/stores/items";
 
-export function HandwritingScreen({ char }: { char: string }) {
+export function HandwritingScreen() {
+  const { char } = useLocalSearchParams<{ char: string }>();
   const t = useTranslate();
   const strokes = useLoaded(char, () => findStrokes(char));
   return (

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { Feedback } from "@/components/item/feedback";
 import { ItemPage } from "@/components/item/item-page";
@@ -15,7 +16,8 @@ import { findItem } from "@/stores/items";
 
 type Quiz = { questions: ChoiceQuestion[]; at: number; answers: number[] };
 
-export function PlayerScreen({ itemId }: { itemId: string }) {
+export function PlayerScreen() {
+  const itemId = `dialogue:${useLocalSearchParams<{ id: string }>().id}`;
   const t = useTranslate();
   const loaded = useLoaded(itemId, () => findItem(itemId));
   const { written: text, chapter } = loaded.value ?? {};

@@ -8,6 +8,7 @@ import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
+import { usePreloadedScreens } from "@/components/later";
 import { Button, IconButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Body, Frame } from "@/components/ui/screen";
@@ -67,6 +68,7 @@ export function MountainScreen() {
 
 function Dashboard({ today }: { today: Today }) {
   const t = useTranslate();
+  usePreloadedScreens();
   const [station, setStation] = useState<StationId>();
   const { learner, plan, lessons, isPaused } = today;
   const { course, history, standing } = learner;

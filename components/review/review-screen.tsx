@@ -20,7 +20,11 @@ import { closeReview, gradeCurrent, openReview, undoGrade, useReview } from "@/s
 import { useSession } from "@/stores/session";
 import { ReviewCard } from "./review-card";
 
-export function ReviewScreen({ kind }: { kind: ReviewRun["kind"] }) {
+export const ReviewScreen = () => <Sitting kind="review" />;
+
+export const TrickyReviewScreen = () => <Sitting kind="tricky" />;
+
+function Sitting({ kind }: { kind: ReviewRun["kind"] }) {
   const [t, knows, { run, failed, found, undo }] = [useTranslate(), useKnows(), useReview()];
   const db = useSession((state) => state.db);
   useEffect(() => {

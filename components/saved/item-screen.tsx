@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { ExplanationCard } from "@/components/item/explanation-card";
 import { Examples, ItemCard, WriteButton } from "@/components/item/item-card";
 import { ItemPage } from "@/components/item/item-page";
@@ -5,7 +6,8 @@ import { TextCard } from "@/components/item/text-card";
 import { useLoaded } from "@/hooks/use-loaded";
 import { findItem } from "@/stores/items";
 
-export function ItemScreen({ itemId }: { itemId: string }) {
+export function ItemScreen() {
+  const itemId = useLocalSearchParams<{ id: string }>().id;
   const loaded = useLoaded(itemId, () => findItem(itemId));
   const { item, written, explanation, chapter } = loaded.value ?? {};
   const pack = chapter?.id ?? "";

@@ -1,4 +1,3 @@
-import { useFonts } from "expo-font";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { colorScheme } from "nativewind";
@@ -7,16 +6,15 @@ import { Platform, useColorScheme } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Surface } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
+import { useFontsReady } from "@/hooks/use-fonts";
 import { PaletteContext } from "@/hooks/use-palette";
 import { useReminderUpkeep } from "@/hooks/use-reminder-upkeep";
 import { useSyncTriggers } from "@/hooks/use-sync-triggers";
 import { useLanguage, useTranslate } from "@/hooks/use-translate";
-import { FONT_FILES } from "@/lib/font-files";
 import { DARK, LIGHT } from "@/lib/palette";
+import { loadReachedCourse } from "@/stores/learner";
 import { useSession } from "@/stores/session";
 import { useStorage } from "@/stores/user-data";
-
-const IS_WEB = Platform.OS === "web";
 
 const navigationTheme = (base: typeof DefaultTheme, background: string) => ({
   ...base,
@@ -24,24 +22,29 @@ const navigationTheme = (base: typeof DefaultTheme, background: string) => ({
 });
 const THEMES = { light: navigationTheme(DefaultTheme, LIGHT.page), dark: navigationTheme(DarkTheme, DARK.page) };
 
+async function start() {
+  await useSession.getState().restore();
+  // The outlines arrive while the navigator is first drawn. The screen that needs them reports a failure.
+  if (useSession.getState().db) await loadReachedCourse().catch(() => {});
+}
+
 /** What every screen stands on: theme, fonts, the session, sync and reminders. */
 export function AppShell({ children }: { children: ReactNode }) {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const language = useLanguage();
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const fontsReady = useFontsReady();
   const restored = useSession((state) => state.status !== "loading");
   useSyncTriggers();
   useReminderUpkeep();
-  useEffect(() => void useSession.getState().restore(), []);
+  useEffect(() => void start(), []);
   useLayoutEffect(() => {
-    if (!IS_WEB) return;
+    if (Platform.OS !== "web") return;
     // NativeWind follows the system by itself only on a phone.
     colorScheme.set(scheme);
     document.documentElement.lang = language;
   }, [scheme, language]);
 
-  // A browser swaps a font in when it arrives; a phone keeps whichever it first drew with.
-  if (!restored || !(IS_WEB || fontsLoaded || fontError)) return null;
+  if (!restored || !fontsReady) return null;
   return (
     <PaletteContext value={scheme === "dark" ? DARK : LIGHT}>
       <ThemeProvider value={THEMES[scheme]}>

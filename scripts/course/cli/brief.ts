@@ -20,6 +20,9 @@ async function main() {
   }
   for (const { id, title, goal, kana, words, kanji, grammar } of plans) {
     console.log(`\n# ${id} ${title.en}: ${goal.en}`);
+    if (course.chapterFiles.has(id)) {
+      console.log("This chapter already has a file. Do not write over it.");
+    }
     for (const letters of kana) console.log("kana", letters.join(" "));
     for (const { text, wordClass, entry } of words)
       console.log(text, wordClass, entry.senses.slice(0, 2).join(" / ").slice(0, 60));
