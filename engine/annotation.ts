@@ -42,15 +42,19 @@ export function annotate(text: Ruby, knows: Knows, inSentence: boolean): RubyPar
 }
 
 const CLOSES = /^[。、．，！？!?」』）)…ー・]/;
+const LEANS = /^function:(?![おご]$).{1,3}$/;
 const OPENS = /[「『（(]$/;
 
-/** Groups tokens so that no line starts with closing punctuation or ends with an opening bracket. */
+/** Groups each word with its particles, endings and punctuation, so that no line starts with one of them. */
 export function unbreakableRuns(tokens: readonly Token[]): Token[][] {
   const runs: Token[][] = [];
   for (const token of tokens) {
     for (const text of token.text.split(" ").filter(Boolean)) {
       const last = runs.at(-1);
-      if (last && (CLOSES.test(text) || OPENS.test(last.at(-1)?.text ?? ""))) last.push({ ...token, text });
+      const before = last?.at(-1);
+      const leans =
+        token.ref !== undefined && before?.ref !== undefined && (token.ref === before.ref || LEANS.test(token.ref));
+      if (last && (leans || CLOSES.test(text) || OPENS.test(before?.text ?? ""))) last.push({ ...token, text });
       else runs.push([{ ...token, text }]);
     }
   }

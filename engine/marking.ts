@@ -56,7 +56,7 @@ export function markTypedAnswer(typed: string, accepted: string[]): TypedMark {
 }
 
 /** The one kind of sound mistake that separates two hiragana spellings, or the first of two. */
-export function slipBetween(given: string, answer: string): TypedSlip | undefined {
+function slipBetween(given: string, answer: string): TypedSlip | undefined {
   if (given === answer) return undefined;
   const single = FOLDS.find(([, fold]) => fold(given) === fold(answer));
   const double = () => FOLDS.find(([, first]) => FOLDS.some(([, then]) => then(first(given)) === then(first(answer))));

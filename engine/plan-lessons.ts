@@ -5,7 +5,7 @@ import type { Learner } from "./plan";
 import { SECONDS_PER_REVIEW } from "./review-queue";
 import { isSkipped } from "./stations";
 
-export type Reason = "rotation" | "next" | "kana" | "weak" | "exam" | "backlog" | "slip" | "keep-fresh";
+type Reason = "rotation" | "next" | "kana" | "weak" | "exam" | "backlog" | "slip" | "keep-fresh";
 
 export type LessonChoice = { skill: Skill } & (
   | { kind: "lesson"; lessonId: string }
@@ -35,7 +35,7 @@ const WEAK_BELOW_ACCURACY = 0.78;
 /** Every other skill waits for the letters. */
 const KANA_URGENCY = 3;
 
-export const SKILL_OF_SLIP: Record<Slip, Skill> = {
+const SKILL_OF_SLIP: Record<Slip, Skill> = {
   "long-vowel": "listening",
   "small-tsu": "listening",
   "small-y": "listening",

@@ -3,8 +3,6 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypt
 import type { AppleRequest } from "@/schema/wire";
 import { fail, type Result, succeed } from "./api";
 
-export const appleSignInAvailable = (): boolean => true;
-
 export async function askAppleForCredential(): Promise<Result<AppleRequest>> {
   const nonce = randomUUID();
   try {

@@ -2,8 +2,6 @@
 import type { AppleRequest } from "@/schema/wire";
 import { fail, type Result } from "./api";
 
-export const appleSignInAvailable = (): boolean => false;
-
 export const askAppleForCredential = async (): Promise<Result<AppleRequest>> => fail("appleFailed");
 
 export const onAppleRevoked = (_listener: () => void): (() => void) | undefined => undefined;

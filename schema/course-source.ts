@@ -18,7 +18,7 @@ export const WORD_CLASSES = [
   "other",
 ] as const satisfies WordClass[];
 
-export const SCENES = [
+const SCENES = [
   "home",
   "street",
   "station",
@@ -34,7 +34,7 @@ export const SCENES = [
   "phone",
 ] as const;
 
-export const SOUND_SLIPS = ["long-vowel", "small-tsu", "small-y", "voicing"] as const;
+const SOUND_SLIPS = ["long-vowel", "small-tsu", "small-y", "voicing"] as const;
 export const EXERCISE_KINDS = ["choose", "order", "type", "spot"] as const;
 const BANK_MINIMUM = 45;
 

@@ -13,6 +13,7 @@ import { useTranslate } from "@/hooks/use-translate";
 import { buzz } from "@/lib/haptics";
 import { AudioButton } from "./audio-buttons";
 import { Japanese } from "./japanese";
+import { Wording } from "./prompt";
 import { Prose } from "./prose";
 
 type Props = { question: Question; verdict: Verdict; quiet?: boolean };
@@ -24,6 +25,8 @@ export function Feedback({ question, verdict, quiet }: Props) {
   const { glyph, meaning, sentence, clip, why } = question.reveal;
   const chosen =
     question.kind === "choice" && response.kind === "choice" && !correct ? question.options[response.index] : undefined;
+  const evidence = question.prompt.lines?.[question.reveal.evidence ?? -1];
+  const rightOption = question.kind === "choice" ? question.options[question.answer] : undefined;
   const tone = correct ? "good" : "wrong";
   const title = t(
     correct
@@ -77,7 +80,13 @@ export function Feedback({ question, verdict, quiet }: Props) {
         )}
         {slip && !chosen?.why && <Text size={14}>{t(`slip.${slip}.why`)}</Text>}
         {reason && <Prose text={reason} size={14} />}
-        {!correct && question.reveal.evidence !== undefined && <Text size={14}>{t("feedback.seeEvidence")}</Text>}
+        {!correct && evidence && rightOption && (
+          <>
+            <Wording phrase={"tokens" in rightOption ? rightOption : rightOption.text} />
+            <Caption>{t("feedback.evidence")}</Caption>
+            <Japanese text={evidence.tokens} size={18} />
+          </>
+        )}
       </ScrollView>
     </Surface>
   );

@@ -22,6 +22,7 @@ type Props = {
 };
 
 const BLANK = "＿＿＿";
+const FEW_KANJI = 0.25;
 const KNOWS_ALL = () => true;
 
 /** Japanese with its furigana or romaji. Plain styles, not classes, since a passage has hundreds of these views. */
@@ -42,7 +43,7 @@ export const Japanese = memo(function Japanese({
   const partsOf = (token: Token) =>
     readings === "none"
       ? annotate(spellingOf(token.text), KNOWS_ALL, false)
-      : annotate(token.text, readings === "all" ? knowsKanaOnly : knows, runs.length > 1);
+      : annotate(token.text, readings === "all" ? knowsKanaOnly : knows, runs.flat().length > 1);
   const annotated = runs.map((run) => run.map((token) => ({ token, parts: partsOf(token) })));
   const above = annotated.flat().flatMap(({ parts }) => parts.flatMap((part) => part.reading ?? []));
   const spelling = spellingOf(rubyOf(tokens));
@@ -57,15 +58,17 @@ export const Japanese = memo(function Japanese({
     color: tone === "ink" ? palette.faint : color,
   };
   const focus = { color: palette.accent, textDecorationLine: gap === "" ? "none" : "underline" } as const;
-  // Without kanji to mark where words begin, a beginner needs the spaces.
-  const isSpaced = kanjiIn(spelling).length === 0 || above.some((each) => scriptOf(each) === "latin");
-  const line = { columnGap: isSpaced ? size * 0.3 : 0, justifyContent: centred ? "center" : "flex-start" } as const;
+  const hasRomaji = above.some((each) => scriptOf(each) === "latin");
+  // With few kanji to mark where words begin, a beginner needs spaces between phrases.
+  const isSpaced = hasRomaji || kanjiIn(spelling).length < spelling.length * FEW_KANJI;
+  const line = { columnGap: isSpaced ? size * 0.35 : 0, justifyContent: centred ? "center" : "flex-start" } as const;
+  const phrase = hasRomaji ? [styles.word, { columnGap: size * 0.2 }] : styles.word;
   const roomAbove = { paddingTop: above.length > 0 ? reading.lineHeight : 0 };
 
   return (
     <View style={[styles.line, line]} accessible={!lookUp || inert} aria-label={spelling} accessibilityLanguage="ja">
       {annotated.map((run, runIndex) => (
-        <View key={runIndex} style={styles.word}>
+        <View key={runIndex} style={phrase}>
           {run.map(({ token, parts }, tokenIndex) => {
             const drawn = parts.map((part, partIndex) => (
               <View key={`${tokenIndex} ${partIndex}`} style={part.reading ? styles.part : [styles.part, roomAbove]}>

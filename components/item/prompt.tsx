@@ -4,6 +4,7 @@ import { Surface } from "@/components/ui/surface";
 import { Heading } from "@/components/ui/text";
 import type { Question } from "@/engine/lesson/steps";
 import { useTranslate } from "@/hooks/use-translate";
+import type { Phrase } from "@/schema/course";
 import { clipsOf, ListenButtons } from "./audio-buttons";
 import { NewWords } from "./example";
 import { GlyphTile } from "./glyph-tile";
@@ -19,14 +20,22 @@ type Props = {
   showsEvidence?: boolean;
 };
 
+const LONG_TEXT_TOKENS = 50;
+
+export const Wording = ({ phrase }: { phrase: Phrase }) =>
+  "tokens" in phrase ? <Japanese text={phrase.tokens} /> : <Prose text={phrase} size={18} bold />;
+
 export function Prompt({ question, filling = "", showsEvidence }: Props) {
   const t = useTranslate();
   const { glyph, meaning, sentence, gap, from, clip, lines, pack, ask } = question.prompt;
+  // The question comes before a text, so that it is read with a purpose, and again beside the options after a long one.
+  const isLong = ask && lines && lines.flatMap((line) => line.tokens).length > LONG_TEXT_TOKENS;
   const evidence = showsEvidence ? question.reveal.evidence : undefined;
   return (
     <View className="grow gap-3">
       <Heading size={16}>{t(`ask.${question.exercise}`)}</Heading>
       <Surface fill={lines ? "none" : "card"} className={clsx("grow justify-center gap-3", !lines && "p-3")}>
+        {ask && <Wording phrase={ask} />}
         {glyph && <GlyphTile itemId={question.itemId} text={glyph} readings={question.hidesReading && "none"} large />}
         {meaning && (
           <Prose
@@ -56,7 +65,7 @@ export function Prompt({ question, filling = "", showsEvidence }: Props) {
             <Japanese text={from} readings="all" />
           </Surface>
         )}
-        {ask && ("tokens" in ask ? <Japanese text={ask.tokens} /> : <Prose text={ask} size={18} bold />)}
+        {!pack && isLong && <Wording phrase={ask} />}
       </Surface>
     </View>
   );

@@ -72,7 +72,7 @@ const FAMILIES: Partial<Record<WordClass, string>> = {
   irregular: "verb",
   suru: "noun",
 };
-export const familyOf = ({ wordClass = "other" }: Candidate) => FAMILIES[wordClass] ?? wordClass;
+const familyOf = ({ wordClass = "other" }: Candidate) => FAMILIES[wordClass] ?? wordClass;
 
 const byFamily = memoised((pool: readonly Candidate[]) => {
   const families: Record<string, Candidate[]> = {};

@@ -63,7 +63,8 @@ function spotError(item: GrammarItem, exercise: Exercise & { kind: "spot" }, ran
       prompt: { sentence: { ...faulty, tokens } },
       reveal: { sentence: exercise.sentence, why: exercise.why },
     },
-    japaneseOption(exercise.error),
+    // A space would show that this option is the writer's insertion.
+    japaneseOption(exercise.error.replace(/ /g, "")),
     shuffled(innocent, random)
       .slice(0, 2)
       .map((token) => ({ ...japaneseOption(token.text), slip: exercise.slip })),

@@ -8,7 +8,7 @@ import { fillGap, hearWord, meaningWord, typeWord, wordMeaning } from "./word-qu
 type Rung = () => Question | undefined;
 
 /** Every way to ask about an item, from recognising it to using it. A rung is built only when it is called. */
-export function ladderOf({ item, pack }: Shelved, context: Context): Rung[] {
+function ladderOf({ item, pack }: Shelved, context: Context): Rung[] {
   switch (item.type) {
     case "word":
       return [wordMeaning, hearWord, meaningWord, typeWord, fillGap].map((ask) => () => ask({ item, pack }, context));

@@ -45,7 +45,7 @@ export function onKunMisreadings(wordReading: string, kanji: KanjiItem, used: Ka
   if (at < 0 || at !== wordReading.lastIndexOf(stem)) return [];
   const others = kanji.readings.filter((reading) => reading.kind !== used.kind).map(stemOf);
   return [...new Set([...others, ...kanji.allReadings[used.kind === "on" ? "kun" : "on"].slice(0, 1)])]
-    .filter((other) => other !== stem)
+    .filter((other) => other !== stem && !other.endsWith("っ"))
     .map((other) => ({
       answer: wordReading.slice(0, at) + other + wordReading.slice(at + stem.length),
       slip: "on-kun",

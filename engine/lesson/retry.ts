@@ -38,5 +38,8 @@ export function retryOf(missed: Question, itemId: string, context: Context): Que
       (exercise && pickCorrectExercise(item, exercise, random)) ?? pickCorrectMistake(itemId, item.mistake, random);
     if (differs(twin)) return twin;
   }
-  return anyQuestion(shelved, context, differs);
+  // What has just been missed comes back in a form that is no harder, where there is one.
+  const isGentle = (question: Question) =>
+    differs(question) && question.kind === "choice" && question.exercise !== "fill-gap";
+  return anyQuestion(shelved, context, isGentle) ?? anyQuestion(shelved, context, differs);
 }

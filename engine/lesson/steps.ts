@@ -31,11 +31,11 @@ const EXERCISE_SECONDS = {
   dictation: 12,
   "minimal-pair": 5,
 };
-export type ExerciseType = keyof typeof EXERCISE_SECONDS;
+type ExerciseType = keyof typeof EXERCISE_SECONDS;
 
 export type Clip = { pack: string; id: string };
 
-export type Prompt = {
+type Prompt = {
   glyph?: Ruby;
   meaning?: Localized;
   sentence?: Sentence;

@@ -122,7 +122,6 @@ export const en = {
   "feedback.wanted": "It should be",
   "feedback.youChose": "You chose",
   "feedback.evidence": "The answer is here",
-  "feedback.seeEvidence": "The marked line above holds the answer.",
   "slip.long-vowel": "Long vowel",
   "slip.long-vowel.why":
     "A long vowel lasts two beats, and its length changes the word: おばさん is aunt, おばあさん is grandmother.",

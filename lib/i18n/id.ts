@@ -125,7 +125,6 @@ export const id: Record<StringKey, string> = {
   "feedback.wanted": "Seharusnya",
   "feedback.youChose": "Kamu memilih",
   "feedback.evidence": "Jawabannya ada di sini",
-  "feedback.seeEvidence": "Jawabannya ada di baris yang ditandai di atas.",
   "slip.long-vowel": "Vokal panjang",
   "slip.long-vowel.why":
     "Vokal panjang dibaca dua ketukan, dan panjangnya mengubah arti: おばさん bibi, おばあさん nenek.",

@@ -6,7 +6,6 @@ import { en, type StringKey } from "./en";
 import { id } from "./id";
 import { my } from "./my";
 
-export type { StringKey };
 export type Translate = (key: StringKey, values?: Record<string, string | number>) => string;
 
 // Keys are flat and contain dots.

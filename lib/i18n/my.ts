@@ -123,7 +123,6 @@ export const my: Record<StringKey, string> = {
   "feedback.wanted": "အဖြေမှန်",
   "feedback.youChose": "သင်ရွေးခဲ့တာ",
   "feedback.evidence": "အဖြေက ဒီနေရာမှာပါ",
-  "feedback.seeEvidence": "အပေါ်မှာ မှတ်ပြထားတဲ့ စာကြောင်းထဲမှာ အဖြေ ပါပါတယ်။",
   "slip.long-vowel": "သရရှည်",
   "slip.long-vowel.why": "သရရှည်ကို နှစ်ချက်စာ ဆွဲရပါတယ်။ အရှည်အတို ကွာရင် အဓိပ္ပာယ် ပြောင်းပါတယ်။ おばさん က အဒေါ်၊ おばあさん က အဖွားပါ။",
   "slip.small-tsu": "っ အသေး",

@@ -14,7 +14,7 @@ const BASIC_HIRAGANA = [
   ..."あいうえおかきくけこさしすせそたちつてとなにぬねのはひふへほまみむめもやゆよらりるれろわをん",
 ];
 
-export const eveningOf = (day: number) => timeOnDay(addDays("2027-01-04", day), "20:00");
+const eveningOf = (day: number) => timeOnDay(addDays("2027-01-04", day), "20:00");
 
 /** Two years with missed days and a three-week break. Every planner gets the same calendar. */
 function twoYears(course: BuiltCourse, planner: keyof typeof PLANNERS, profile: Profile) {

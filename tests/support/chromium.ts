@@ -6,7 +6,7 @@ const onPath = (process.env.PATH ?? "")
   .split(delimiter)
   .flatMap((folder) => ["chromium", "chromium-browser", "google-chrome"].map((name) => join(folder, name)));
 
-export const chromiumPath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
+const chromiumPath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
 
 export const launchChromium = () =>
   chromium.launch({

@@ -16,7 +16,7 @@ const BURMESE_FAULTS: [RegExp, string][] = [
 const FOREIGN_LETTER =
   /(?![\p{sc=Latin}\p{sc=Myanmar}\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Common}])\p{L}+|\ufffd/u;
 
-export function burmeseFault(text: string): string | undefined {
+function burmeseFault(text: string): string | undefined {
   for (const [pattern, cause] of BURMESE_FAULTS) {
     const word = text.split(" ").find((each) => pattern.test(each));
     if (word) return `Burmese has ${cause} in ${word}`;

@@ -13,6 +13,6 @@ export const hiragana = (text: string) =>
   text.replace(/[ァ-ヴ]/g, (char) => String.fromCharCode(char.charCodeAt(0) - 0x60));
 
 export const isKana = (text: string) => /^[ぁ-ゖァ-ヺー]+$/.test(text);
-export const hasKanji = (text: string) => KANJI.test(text);
+const hasKanji = (text: string) => KANJI.test(text);
 export const kanjiIn = (text: string) => [...text].filter((char) => char !== "々" && hasKanji(char));
 export const hasJapanese = (text: string) => /[ぁ-ゖァ-ヺ\p{Script=Han}]/u.test(text);

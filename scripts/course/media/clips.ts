@@ -24,7 +24,7 @@ export type ClipTiming = { ms: number; phonemes: { phoneme: string; ms: number }
 
 const SOUND_CODE = hashOfSources(join(__dirname, "speech"), "shim.c", "labels.ts", "prosody.ts", "loudness.ts");
 
-export const recordingName = (clipId: string) => `${clipId.replace(/[^\p{L}\p{N}-]/gu, "_")}.wav`;
+const recordingName = (clipId: string) => `${clipId.replace(/[^\p{L}\p{N}-]/gu, "_")}.wav`;
 
 /** Returns the clips that can be said as written, and a message for each that cannot. */
 export async function planClips(requests: ClipRequest[], jobs: number) {

@@ -29,7 +29,7 @@ const isContrasts = (shard: object): shard is Contrasts => "long-vowel" in shard
 
 export const castId = (speaker: string) => speaker.replace(/^name:/, "");
 
-export function voiceOf(speaker: string | undefined, cast: Cast): Voice {
+function voiceOf(speaker: string | undefined, cast: Cast): Voice {
   const voice = speaker === undefined ? "female" : cast[castId(speaker)]?.voice;
   if (!voice) throw new Error(`${speaker} has no voice in cast.yaml`);
   return voice;

@@ -77,8 +77,9 @@ function linkWhole(atoms: Atom[], scope: Scope, around: Surroundings): Match[] {
     around,
   );
   const number = asNumber(text, scope);
-  // 三日 is a word of its own, unless the sentence is teaching its counter.
-  return number && (found.length === 0 || number.lexeme.ref === scope.subjectId) ? [number] : found;
+  // 三日 is a word of its own, once it has been taught and unless the sentence is teaching its counter.
+  const isLater = (found[0]?.lexeme.planned?.chapter.order ?? 0) > scope.order;
+  return number && (found.length === 0 || isLater || number.lexeme.ref === scope.subjectId) ? [number] : found;
 }
 
 /** A token written too coarsely, such as 静かな or お名前, parts into words that each link. */

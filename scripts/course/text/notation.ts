@@ -30,7 +30,7 @@ export function splitTokens(source: string): Written[] {
   return tokens;
 }
 
-export const withoutHints = (source: string) => source.replace(/=[^\s<>。、？！」/]+/g, "");
+const withoutHints = (source: string) => source.replace(/=[^\s<>。、？！」/]+/g, "");
 
 /** For Japanese that is shown but not linked, such as a wrong option. */
 export const bareRuby = (source: string): Ruby => withoutHints(source).replace(/[<>]/g, "").trim();

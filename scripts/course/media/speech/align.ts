@@ -6,7 +6,7 @@ import type { WrittenMora, WrittenSentence } from "./written";
 export type AlignedMora = WrittenMora & { draft?: DraftMora; misread: boolean };
 
 /** For each of `count` things, the index of its partner among `others` in the cheapest edit, if it has one. */
-export function pairUp(count: number, others: number, alike: (one: number, other: number) => boolean) {
+function pairUp(count: number, others: number, alike: (one: number, other: number) => boolean) {
   const table = new Uint16Array((count + 1) * (others + 1));
   const cost = (one: number, other: number) => table[one * (others + 1) + other] ?? 0;
   const paired = (one: number, other: number) => cost(one + 1, other + 1) + (alike(one, other) ? 0 : 3);
