@@ -123,7 +123,7 @@ grammar:
       - choose:
           べんとう と はし <を> ください。: A boxed lunch and chopsticks, please. | Minta nasi kotak dan sumpit. | ထမင်းဘူးနဲ့ တူ ပေးပါ။
         wrong:
-          と: The list is over, so close it with を. | Daftarnya sudah selesai, jadi tutup dengan を. | စာရင်း ဆုံးပြီမို့ を နဲ့ ပိတ်ပါ။
+          です: です ends a sentence, so it cannot come before ください. | です mengakhiri kalimat, jadi tidak bisa diletakkan sebelum ください. | です က ဝါကျကို အဆုံးသတ်လို့ ください ရှေ့မှာ မထားနိုင်ပါဘူး။
           の: の would need another noun after it. | の memerlukan kata benda lagi sesudahnya. | の နောက်မှာ နာမ်တစ်ခု ထပ်လိုပါတယ်။
       - choose:
           もり さん <と> あおき さん は どこ です か。: Where are Ms Mori and Mr Aoki? | Bu Mori dan Pak Aoki di mana? | ဒေါ်မိုရိနဲ့ ဦးအာအိုကိ ဘယ်မှာလဲ။

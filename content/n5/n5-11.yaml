@@ -309,12 +309,12 @@ grammar:
       - <食堂[しょくどう]> で うち の べんとう を 食[た]べます。: I eat my home-made lunch in the canteen. | Saya makan bekal dari rumah di kantin. | ထမင်းစားဆောင်မှာ အိမ်က ထမင်းဘူး စားပါတယ်။
     exercises:
       - choose:
-          きれい な <月[つき]> です ね。: What a beautiful moon. | Bulannya indah, ya. | လမင်းကြီး လှလိုက်တာ။
+          きれい な <つき=月> です ね。: What a beautiful moon. | Bulannya indah, ya. | လမင်းကြီး လှလိုက်တာ။
         wrong:
           げつ: That reading is for compounds. | Bacaan itu untuk gabungan. | အဲဒါက အတွဲမှာ ဖတ်တဲ့အသံပါ။
           がつ: That is for month names. | Itu untuk nama bulan. | အဲဒါက လအမည်အတွက်ပါ။
       - choose:
-          あの <人[ひと]> は 親切[しんせつ] です。: That person is kind. | Orang itu baik hati. | ဟိုလူက သဘောကောင်းပါတယ်။
+          あの <ひと=人> は 親切[しんせつ] です。: That person is kind. | Orang itu baik hati. | ဟိုလူက သဘောကောင်းပါတယ်။
         wrong:
           じん: That follows a country. | Itu mengikuti nama negara. | အဲဒါက နိုင်ငံနောက်မှာ လိုက်ပါတယ်။
           にん: That follows a number. | Itu mengikuti angka. | အဲဒါက ဂဏန်းနောက်မှာ လိုက်ပါတယ်။

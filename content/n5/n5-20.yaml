@@ -149,6 +149,7 @@ grammar:
       - type:
           この 意味[いみ]、 <分[わ]かる>？: Get what this means? (casual) | Paham artinya? (santai) | ဒါ နားလည်လား။ (ရင်းနှီးပုံ)
         from: 分[わ]かります
+        also: わかった
         why: Use the plain form. | Pakai bentuk biasa. | ရိုးရိုးပုံ သုံးပါ။
       - spot:
           それ、 <おいしい>？: Is that good? | Itu enak? | အဲဒါ စားကောင်းလား။
@@ -182,7 +183,7 @@ grammar:
       - order:
           <くすり を / 飲[の]んだ / けど、 / 治[なお]らない>。: I took medicine, but I'm no better. | Sudah minum obat, tapi belum sembuh. | ဆေးသောက်ပေမဲ့ မပျောက်ဘူး။
       - spot:
-          <古[ふる]い> けど、 丈夫[じょうぶ] だ。: It's old but sturdy. | Tua, tapi awet. | ဟောင်းပေမဲ့ ခိုင်တယ်။
+          <古[ふる]い> けど、 毎日[まいにち] 使[つか]う。: It's old, but I use it every day. | Sudah tua, tapi kupakai setiap hari. | ဟောင်းပေမဲ့ နေ့တိုင်း သုံးတယ်။
         error: 古[ふる]い だ
         why: い-adjectives take no だ. | Kata sifat い tanpa だ. | い မှာ だ မလိုပါဘူး။
   n-desu:
