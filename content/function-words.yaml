@@ -221,3 +221,13 @@
 あはは: ha ha | hahaha | ဟားဟား
 ふふ: hee hee | hihi | ခစ်ခစ်
 ニャー: miaow | meong | ညောင်
+
+# Written in kana, where the dictionary's first match is another word
+といった: such as | seperti; semacam | …လိုမျိုး
+たび: each time | setiap kali | …တိုင်း
+よそ: elsewhere; (をよそに) ignoring | tempat lain; (をよそに) tanpa menghiraukan | တခြားနေရာ; (をよそに) လျစ်လျူရှုပြီး
+わり: proportion; (わりに) considering | perbandingan; (わりに) untuk ukuran | အချိုး; (わりに) …နဲ့စာရင်
+わけない: easily done; cannot possibly | gampang; tidak mungkin | လွယ်လွယ်လေး; မဖြစ်နိုင်
+でなく: not (this), but | bukan (ini), melainkan | …မဟုတ်ဘဲ
+ただ: only; but; free of charge | hanya; tetapi; gratis | …ပဲ; ဒါပေမဲ့; အခမဲ့
+ません: polite negative ending | akhiran negatif sopan | ယဉ်ကျေးတဲ့ အငြင်း နောက်ဆက်

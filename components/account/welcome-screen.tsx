@@ -36,6 +36,10 @@ export function WelcomeScreen() {
       },
     );
   const signIn = () => send(() => verifyCode(email, code));
+  const editing = (set: (text: string) => void) => (text: string) => {
+    set(text);
+    clear();
+  };
   function changeEmail() {
     setSent(undefined);
     clear();
@@ -54,7 +58,7 @@ export function WelcomeScreen() {
         size={20}
         value={code}
         error={error}
-        onChangeText={setCode}
+        onChangeText={editing(setCode)}
         onSubmitEditing={signIn}
       />
       <Button
@@ -75,7 +79,7 @@ export function WelcomeScreen() {
         maxLength={320}
         value={email}
         error={error}
-        onChangeText={setEmail}
+        onChangeText={editing(setEmail)}
         onSubmitEditing={askForCode}
       />
       <Button label={t(failure ? "common.retry" : "welcome.sendCode")} busy={busy} onPress={askForCode} />

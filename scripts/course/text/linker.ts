@@ -29,7 +29,7 @@ const NUMBER_MEANING = { en: "a number or amount", id: "bilangan atau jumlah", m
 /** Lower is likelier. */
 function costOf({ lexeme, steps, oddness, base }: Match, atoms: Atom[], scope: Scope, around: Surroundings): number {
   let cost = oddness + (steps > 0 ? 1.5 + steps / 4 : 0);
-  if (steps > 0 && around.morpheme?.base === base.spelling) cost -= 3;
+  if (steps > 0 && around.morpheme?.base === base.spelling) cost -= oddness < 3 ? 3 : 1.5;
   if (lexeme.ref === scope.subjectId) cost -= lexeme.grammarId && !atoms.some(({ focus }) => focus) ? 0 : 4;
   else if (lexeme.grammarId) cost += 2.5;
   else if (lexeme.kind === "function" && inflects(lexeme)) cost += /.[てで]$/.test(around.previous ?? "") ? -2.5 : 1.2;

@@ -4,7 +4,7 @@ import type { Field } from "../content/field";
 import { readWordNotation } from "../content/syllabus";
 import { readTranslation } from "../content/translation";
 import { annotations, plain, reading, rubyFaults } from "../japanese/ruby";
-import { hiragana } from "../japanese/script";
+import { hiragana, isKana } from "../japanese/script";
 import { lookUp, readingsOf, wordClassOf } from "../reference/dictionary";
 import { type Morpheme, readingBetween } from "./analyser";
 import { type Course, isTrilingual } from "./course";
@@ -109,11 +109,18 @@ export class SentenceReader {
           `${text} is ambiguous: write ${[pieces?.[0]?.match, ...rivals].map((each) => `${text}=${spellingFor(each)}`).join(" or ")}`,
         );
       this.checkReading(text, pieces, morphemes, from, field);
+      const point = this.course.lexemes.get(subjectId ?? "");
+      // Kana inside a grammar pattern that only sound like a word, as たび sounds like 旅, belong to the pattern.
+      const isSoundAlike = pieces?.some(
+        ({ match }) => match.oddness >= 3 || (match.lexeme.kind === "extra" && isKana(text)),
+      );
+      const isPattern =
+        point?.grammarId &&
+        atoms.some(({ focus }) => focus) &&
+        (!pieces || (isSoundAlike && plain(point.text).includes(text)));
+      if (isPattern) return builtTokens(atoms, this.gloss(point));
       if (pieces)
         return pieces.flatMap((piece) => builtTokens(piece.atoms, this.glossIn(piece.match.lexeme, text, field)));
-
-      const point = this.course.lexemes.get(subjectId ?? "");
-      if (point?.grammarId && atoms.some(({ focus }) => focus)) return builtTokens(atoms, this.gloss(point));
       field.report(`${text} links to nothing: split it, reword, or add it to glosses`);
       return builtTokens(atoms);
     });
