@@ -365,14 +365,15 @@ grammar:
       - type:
           急[きゅう] に <休[やす]んで>、 すみません。: Sorry for taking time off so suddenly. | Maaf mendadak tidak masuk. | ရုတ်တရက် နားမိလို့ တောင်းပန်ပါတယ်။
         from: 休[やす]む
+        also: やすんでしまって
         why: む becomes んで. | む menjadi んで. | む က んで ဖြစ်ပါတယ်။
       - order:
           <時計[とけい] を / 壊[こわ]して / しまって>、 すみません。: I'm sorry I broke the clock. | Maaf saya tak sengaja merusak jamnya. | နာရီကို ဖျက်မိလို့ တောင်းပန်ပါတယ်။
 passages:
   note-to-ono:
-    title: A note for Ms Ono | Catatan untuk Bu Ono | အိုနိုဆန်းအတွက် စာတို
+    title: A note for Mrs Ono | Catatan untuk Bu Ono | အိုနိုဆန်းအတွက် စာတို
     lines:
-      - ¶ 小野[おの] さん、 実[じつ]は 今朝[けさ]、 台所[だいどころ] の 窓[まど] を 割[わ]って しまいました。: Ms Ono, I'm afraid I broke the kitchen window this morning. | Bu Ono, sebenarnya tadi pagi saya tak sengaja memecahkan jendela dapur. | အိုနိုဆန်း၊ တကယ်တော့ ဒီမနက် မီးဖိုချောင်ပြတင်းကို ခွဲမိပါတယ်။
+      - ¶ 小野[おの] さん、 実[じつ]は 今朝[けさ]、 台所[だいどころ] の 窓[まど] を 割[わ]って しまいました。: Mrs Ono, I'm afraid I broke the kitchen window this morning. | Bu Ono, sebenarnya tadi pagi saya tak sengaja memecahkan jendela dapur. | အိုနိုဆန်း၊ တကယ်တော့ ဒီမနက် မီးဖိုချောင်ပြတင်းကို ခွဲမိပါတယ်။
       - 固[かた]くて うまく 閉[し]まらなかった ので、 強[つよ]く 押[お]しすぎました。: It was stiff and wouldn't shut, so I pushed too hard. | Jendelanya seret dan sulit ditutup, jadi saya mendorong terlalu kuat. | ကျပ်ပြီး ပိတ်မရလို့ အားနဲ့ တွန်းလွန်းသွားပါတယ်။
       - 大切[たいせつ] な 窓[まど] を 壊[こわ]して、 すみません。: I'm sorry for damaging your window. | Maaf sudah merusak jendela Ibu. | ပြတင်းပေါက် ဖျက်မိလို့ တောင်းပန်ပါတယ်။
       - ¶ 床[ゆか] に 落[お]ちた ガラス は 袋[ふくろ] に 入[い]れて、 ベランダ の 隅[すみ] に 置[お]いて あります。: The glass from the floor is in a bag in the corner of the balcony. | Kaca yang jatuh sudah dikantongi dan ditaruh di pojok balkon. | ကြမ်းပေါ်ကျတဲ့ မှန်စတွေကို အိတ်ထဲထည့်ပြီး ဝရန်တာချောင်မှာ ထားထားပါတယ်။

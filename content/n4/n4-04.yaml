@@ -118,7 +118,7 @@ words:
     - お湯[ゆ] が 沸[わ]いたら、 うどん を 入[い]れます。: When the water boils, put in the udon. | Setelah air mendidih, masukkan udon. | ရေဆူရင် အူဒွန် ထည့်ပါတယ်။
   にんじん:
     - carrot | wortel | မုန်လာဥနီ
-    - 小野[おの] さん の 庭[にわ] の にんじん は 甘[あま]い です。: The carrots from Ms Ono's garden are sweet. | Wortel dari kebun Bu Ono manis. | အိုနိုဆန်း ခြံထွက် မုန်လာဥနီက ချိုပါတယ်။
+    - 小野[おの] さん の 庭[にわ] の にんじん は 甘[あま]い です。: The carrots from Mrs Ono's garden are sweet. | Wortel dari kebun Bu Ono manis. | အိုနိုဆန်း ခြံထွက် မုန်လာဥနီက ချိုပါတယ်။
 kanji:
   味:
     - taste | rasa | အရသာ
@@ -453,7 +453,7 @@ dialogues:
       - (min) はい。 うまく 焼[や]けたら、 ごちそうします。: OK. If it turns out well, I'll treat you. | Baik. Kalau berhasil, Ibu saya jamu. | ဟုတ်ကဲ့။ အဆင်ပြေရင် ကျွေးပါမယ်။
       - (ono) だめ だったら、 ケン に あげて ください。: If it doesn't, give it to Ken. | Kalau gagal, berikan kepada Ken. | အဆင်မပြေရင် ကဲန်ကို ပေးလိုက်ပါ။
     questions:
-      - ask: What does Ms Ono advise using? | Bu Ono menyarankan memakai apa? | အိုနိုဆန်းက ဘာသုံးဖို့ အကြံပေးလဲ။
+      - ask: What does Mrs Ono advise using? | Bu Ono menyarankan memakai apa? | အိုနိုဆန်းက ဘာသုံးဖို့ အကြံပေးလဲ။
         right: フライパン
         wrong:
           - 電子[でんし]レンジ

@@ -175,7 +175,7 @@ grammar:
     neighbour:
       〜て もらう: There the receiver is the subject. | Di situ subjeknya penerima. | အဲဒီမှာ လက်ခံသူက ကတ္တားပါ။
     examples:
-      - 小野[おの] さん が 荷物[にもつ] を <預[あず]かって くれました>。: Ms Ono kept the parcel for me. | Bu Ono menyimpankan paket saya. | အိုနိုဆန်းက ပစ္စည်း သိမ်းထားပေးပါတယ်။
+      - 小野[おの] さん が 荷物[にもつ] を <預[あず]かって くれました>。: Mrs Ono kept the parcel for me. | Bu Ono menyimpankan paket saya. | အိုနိုဆန်းက ပစ္စည်း သိမ်းထားပေးပါတယ်။
       - 息子[むすこ] が 夕飯[ゆうはん] を <作[つく]って くれます>。: My son makes supper for me. | Anak saya memasakkan makan malam. | သားက ညနေစာ ချက်ပေးပါတယ်။
       - ちょっと <待[ま]って くれません> か。: Would you wait a moment for me? | Bisa tunggu saya sebentar? | ခဏ စောင့်ပေးမလား။
     exercises:

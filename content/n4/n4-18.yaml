@@ -324,6 +324,7 @@ grammar:
       - type:
           先生[せんせい] が 手紙[てがみ] を <読[よ]んで> くださいました。: My teacher kindly read my letter. | Guru saya berkenan membaca surat saya. | ဆရာက စာကို ဖတ်ပေးပါတယ်။
         from: 読[よ]む
+        also: およみ
         why: む becomes んで. | む menjadi んで. | む က んで ဖြစ်ပါတယ်။
       - order:
           奥[おく]さん が <お茶[ちゃ] / を / 出[だ]して / くださいました>。: His wife kindly served us tea. | Istri beliau berkenan menyuguhkan teh. | ဇနီးက ရေနွေးကြမ်း တိုက်ပါတယ်။
@@ -356,6 +357,7 @@ grammar:
       - type:
           お客[きゃく]さん に 少[すこ]し <待[ま]って> いただきました。: We had the customer wait a little. | Kami meminta pelanggan menunggu sebentar. | ဖောက်သည်ကို ခဏ စောင့်ခိုင်းခဲ့ရပါတယ်။
         from: 待[ま]つ
+        also: おまち
         why: つ becomes って. | つ menjadi って. | つ က って ဖြစ်ပါတယ်။
       - order:
           社長[しゃちょう] に <写真[しゃしん] / を / 撮[と]って / いただきました>。: The president kindly took our photo. | Kami difotokan oleh Bapak Direktur. | ဥက္ကဋ္ဌက ဓာတ်ပုံ ရိုက်ပေးပါတယ်။

@@ -256,6 +256,7 @@ grammar:
       - type:
           明日[あした] まで <待[ま]って> いただけません か。: Could you possibly wait until tomorrow? | Dapatkah Anda menunggu sampai besok? | မနက်ဖြန်အထိ စောင့်ပေးလို့ ရနိုင်မလား။
         from: 待[ま]つ
+        also: おまち
         why: つ becomes って. | つ menjadi って. | つ က って ဖြစ်ပါတယ်။
       - order:
           <いい / 店[みせ] を / 紹介[しょうかい]して / いただけません か>。: Could you recommend a good shop? | Dapatkah Anda merekomendasikan toko yang bagus? | ဆိုင်ကောင်းကောင်း မိတ်ဆက်ပေးလို့ ရနိုင်မလား။

@@ -319,8 +319,8 @@ grammar:
           道[みち] を <間違[まちが]えた / ん じゃない / か と / 思[おも]います>。: I suspect we took the wrong road. | Saya rasa kita mungkin salah jalan. | လမ်းမှားလာသလားလို့ ထင်ပါတယ်။
       - spot:
           値段[ねだん] が <上[あ]がる> ん じゃない か と 思[おも]います。: I rather think prices will rise. | Saya rasa harga mungkin akan naik. | ဈေးတက်မလားလို့ ထင်ပါတယ်။
-        error: 上[あ]がって
-        why: ん follows a plain form, not the て-form. | ん mengikuti bentuk biasa, bukan bentuk て. | ん က て ပုံစံနောက် မဟုတ်ဘဲ ရိုးရိုးပုံစံနောက် လိုက်ပါတယ်။
+        error: 上[あ]がります
+        why: ん follows a plain form, not the ます-form. | ん mengikuti bentuk biasa, bukan bentuk ます. | ん က ます ပုံစံနောက် မဟုတ်ဘဲ ရိုးရိုးပုံစံနောက် လိုက်ပါတယ်။
   de-aru:
     means: is (in formal writing) | adalah (ragam tulis) | ဖြစ်သည် (အရေးသုံး)
     formation: noun or な-adjective + である (past であった) | kata benda atau kata sifat な + である (lampau であった) | နာမ် သို့မဟုတ် な နာမဝိသေသန + である (အတိတ် であった)
