@@ -125,10 +125,10 @@ kanji:
     - Lay a <rod> against a <bow> as your arrow, and <pull>. | Pasang <tongkat> pada <busur> sebagai anak panah, lalu <tarik>. | <လေး> ပေါ်မှာ <တုတ်> ကို မြားလုပ်တင်ပြီး <ဆွဲ> လိုက်ပါ။
   場:
     - site | lokasi | ကွင်း
-    - Bare <soil> warmed by <sunbeams> makes a fine building <site>. | <tanah> yang dihangatkan <sinar mentari> adalah <lokasi> bagus untuk rumah. | <မြေ> ပေါ် <နေရောင်ခြည်> ကျနေတဲ့ နေရာက ကစား <ကွင်း> ပါ။
+    - Bare <soil> warmed by <sunbeams> makes a fine building <site>. | <Tanah> yang dihangatkan <sinar mentari> adalah <lokasi> bagus untuk rumah. | <မြေ> ပေါ် <နေရောင်ခြည်> ကျနေတဲ့ နေရာက ကစား <ကွင်း> ပါ။
   所:
     - place | tempat | နေရာ
-    - The <door> with an <axe> beside it marks the woodcutter's <place>. | <pintu> dengan <kapak> di sampingnya menandai <tempat> si penebang. | <တံခါး> ဘေးမှာ <ပုဆိန်> ထောင်ထားတာ ထင်းခုတ်သမားရဲ့ <နေရာ> ပါ။
+    - The <door> with an <axe> beside it marks the woodcutter's <place>. | <Pintu> dengan <kapak> di sampingnya menandai <tempat> si penebang. | <တံခါး> ဘေးမှာ <ပုဆိန်> ထောင်ထားတာ ထင်းခုတ်သမားရဲ့ <နေရာ> ပါ။
   近:
     - near | dekat | နီး
     - You hear an <axe> from the <road>, so the village must be <near>. | Bunyi <kapak> terdengar dari <jalan>, berarti desa sudah <dekat>. | <ပုဆိန်> သံကို <လမ်း> ပေါ်က ကြားရရင် ရွာနဲ့ <နီး> ပါပြီ။
@@ -149,7 +149,7 @@ kanji:
     - Under the inn's <roof>, you finally <reach> your own <room>. | Di bawah <atap> penginapan, akhirnya kamu <mencapai> <ruangan> sendiri. | တည်းခိုခန်း <အမိုး> အောက် <ဆိုက်ရောက်> တော့ ကိုယ့် <အခန်း> ကို ရပါပြီ။
   映:
     - project; reflect | sorot; pantul | ထင်ဟပ်
-    - The <sun> shines through the <centre> of a film to <project> a picture. | <matahari> menembus <pusat> film, lalu gambar muncul dalam <sorot> cahayanya. | <နေ> က ရေကန် <ဗဟို> မှာ <ထင်ဟပ်> နေပါတယ်။
+    - The <sun> shines through the <centre> of a film to <project> a picture. | <Matahari> menembus <pusat> film, lalu gambar muncul dalam <sorot> cahayanya. | <နေ> က ရေကန် <ဗဟို> မှာ <ထင်ဟပ်> နေပါတယ်။
 grammar:
   potential-form:
     means: can do | bisa melakukan | …နိုင်တယ်

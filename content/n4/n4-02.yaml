@@ -122,22 +122,22 @@ words:
 kanji:
   乗:
     - ride | naik | စီး
-    - A <thousand> children leap from the <grass> onto a fallen <tree> to <ride> it like a horse. | <seribu> anak melompat dari <rumput> untuk <naik> ke <pohon> tumbang, seolah kuda. | ကလေး <တစ်ထောင်> က <မြက်> ပေါ် လဲနေတဲ့ <သစ်ပင်> ကို မြင်းလုပ် <စီး> ကြပါတယ်။
+    - A <thousand> children leap from the <grass> onto a fallen <tree> to <ride> it like a horse. | <Seribu> anak melompat dari <rumput> untuk <naik> ke <pohon> tumbang, seolah kuda. | ကလေး <တစ်ထောင်> က <မြက်> ပေါ် လဲနေတဲ့ <သစ်ပင်> ကို မြင်းလုပ် <စီး> ကြပါတယ်။
   急:
     - hurry | buru-buru | အလျင်လို
-    - A <crouching figure> ties a shoe with shaking <fingers> and a racing <heart>, in a <hurry>. | <orang jongkok> mengikat sepatu, <jari> gemetar dan <hati> berdebar karena <buru-buru>. | <ကုန်းနေသူ> က <လက်ချောင်း> တုန်၊ <နှလုံး> ခုန်ပြီး ဖိနပ်ကြိုးချည်နေတာ <အလျင်လို> လို့ပါ။
+    - A <crouching figure> ties a shoe with shaking <fingers> and a racing <heart>, in a <hurry>. | <Orang jongkok> mengikat sepatu, <jari> gemetar dan <hati> berdebar karena <buru-buru>. | <ကုန်းနေသူ> က <လက်ချောင်း> တုန်၊ <နှလုံး> ခုန်ပြီး ဖိနပ်ကြိုးချည်နေတာ <အလျင်လို> လို့ပါ။
   通:
     - pass through | lewat | ဖြတ်သန်း
     - Cut the <folded ribbon>, and all may <use> the new <road> to <pass through>. | Gunting <pita terlipat> <guna> membuka <jalan> baru, lalu semua boleh <lewat>. | <ဖဲကြိုးခေါက်> ကို ဖြတ်ပြီးရင် <လမ်း> သစ်ကို <အသုံး> ပြုပြီး <ဖြတ်သန်း> နိုင်ပါပြီ။
   事:
     - matter | urusan | ကိစ္စ
-    - <one> fish has a <barb> in its <mouth>. Freeing it with your <fingers> is a delicate <matter>. | <satu> ikan terkena <kait> di <mulut>. Melepasnya dengan <jari> itu <urusan> sulit. | ငါး <တစ်> ကောင်ရဲ့ <ပါးစပ်> က <ဆူးချိတ်> ကို <လက်ချောင်း> နဲ့ ဖြုတ်ရတာ ခက်တဲ့ <ကိစ္စ> ပါ။
+    - <One> fish has a <barb> in its <mouth>. Freeing it with your <fingers> is a delicate <matter>. | <Satu> ikan terkena <kait> di <mulut>. Melepasnya dengan <jari> itu <urusan> sulit. | ငါး <တစ်> ကောင်ရဲ့ <ပါးစပ်> က <ဆူးချိတ်> ကို <လက်ချောင်း> နဲ့ ဖြုတ်ရတာ ခက်တဲ့ <ကိစ္စ> ပါ။
   運:
     - carry | angkut | သယ်
-    - An <army> on the <road> has a lot to <carry>. | <tentara> di <jalan> punya banyak barang untuk mereka <angkut>. | <စစ်တပ်> က <လမ်း> တစ်လျှောက် ရိက္ခာတွေ <သယ်> ပါတယ်။
+    - An <army> on the <road> has a lot to <carry>. | <Tentara> di <jalan> punya banyak barang untuk mereka <angkut>. | <စစ်တပ်> က <လမ်း> တစ်လျှောက် ရိက္ခာတွေ <သယ်> ပါတယ်။
   転:
     - roll | berguling | လိမ့်
-    - The <car> puffs out <vapour> and its wheels start to <roll>. | <mobil> tergelincir dalam <kabut> lalu <berguling>. | <ကား> က <အငွေ့> ထွက်ပြီး ဘီးတွေ စ <လိမ့်> ပါတယ်။
+    - The <car> puffs out <vapour> and its wheels start to <roll>. | <Mobil> tergelincir dalam <kabut> lalu <berguling>. | <ကား> က <အငွေ့> ထွက်ပြီး ဘီးတွေ စ <လိမ့်> ပါတယ်။
   楽:
     - fun; ease | senang; nyaman | ပျော်စရာ; သက်သာ
     - Shaking <white> snow and <ice> off a <tree> is great <fun>. | Menggoyang salju <putih> dan <es> dari <pohon> membuat <senang>. | <သစ်ပင်> ပေါ်က နှင်း <အဖြူ> နဲ့ <ရေခဲ> တွေကို လှုပ်ချရတာ <ပျော်စရာ> ပါ။
@@ -414,7 +414,7 @@ passages:
         evidence: 6
 dialogues:
   wrong-train:
-    title: One stop too far | Kelewatan | ဘူတာကျော်သွားပြီ
+    title: The wrong train | Salah naik kereta | ရထားမှားစီးမိပြီ
     scene: station
     lines:
       - (min) すみません。 電車[でんしゃ] を 間違[まちが]えた んです が、 静岡[しずおか] へは どう 行[い]ったら いい です か。: Excuse me. I took the wrong train. How do I get to Shizuoka? | Permisi, saya salah naik kereta. Bagaimana cara ke Shizuoka? | တစ်ဆိတ်လောက်၊ ရထားမှားစီးမိလို့ပါ။ ရှီဇူအိုကာကို ဘယ်လိုသွားရမလဲ။
@@ -424,7 +424,7 @@ dialogues:
       - (min) じゃあ、 それ に します。 座[すわ]れます か。: I'll take that, then. Will I get a seat? | Kalau begitu, saya naik itu. Bisa duduk? | ဒါဆို အဲဒါ စီးမယ်။ ထိုင်ရမလား။
       - (woman) 座[すわ]れる かどうか 分[わ]かりません が、 座[すわ]って も 寝[ね]ないで ください ね。: I don't know if you will, but even if you do, don't fall asleep. | Entah bisa atau tidak, tetapi kalaupun duduk, jangan tertidur, ya. | ထိုင်ရမရ မသိပေမဲ့ ထိုင်ရရင်တောင် မအိပ်နဲ့နော်။
     questions:
-      - ask: Which train will Min take? | Min akan naik kereta apa? | မင်း ဘယ်ရထား စီးမလဲ။
+      - ask: Which train will Min take? | Min akan naik kereta apa? | မင်းဆန်း ဘယ်ရထား စီးမလဲ။
         right: 急行[きゅうこう]
         wrong:
           - 普通[ふつう]

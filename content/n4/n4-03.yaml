@@ -122,7 +122,7 @@ words:
 kanji:
   理:
     - logic | logika | ယုတ္တိ
-    - The <king> settles every quarrel in the <village> with <logic>. | <raja> melerai pertengkaran di <desa> dengan <logika>. | <ဘုရင်> က <ရွာ> ထဲက အငြင်းပွားမှုကို <ယုတ္တိ> နဲ့ ဆုံးဖြတ်ပါတယ်။
+    - The <king> settles every quarrel in the <village> with <logic>. | <Raja> melerai pertengkaran di <desa> dengan <logika>. | <ဘုရင်> က <ရွာ> ထဲက အငြင်းပွားမှုကို <ယုတ္တိ> နဲ့ ဆုံးဖြတ်ပါတယ်။
   池:
     - pond | kolam | ရေကန်
     - Ripples on the <water> show a <snake> crossing the <pond>. | Riak <air> menandakan <ular> sedang melintasi <kolam>. | <ရေ> ထဲမှာ <မြွေ> ကူးနေတဲ့ <ရေကန်> ပါ။

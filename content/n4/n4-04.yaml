@@ -4,7 +4,7 @@ words:
     - この みそ汁[しる] は 少[すこ]し 味[あじ] が 薄[うす]い です。: This miso soup is a little weak in flavour. | Rasa sup miso ini agak hambar. | ဒီမီဆိုဟင်းချိုက အရသာ နည်းနည်း ပေါ့ပါတယ်။
   材料:
     - ingredients; materials | bahan | ပါဝင်ပစ္စည်း
-    - スーパー で カレー の 材料[ざいりょう] を 買[か]いました。: I bought the ingredients for curry at the supermarket. | Saya membeli bahan kari di supermarket. | စူပါမားကတ်မှာ ဟင်းချက်ဖို့ ပစ္စည်းတွေ ဝယ်ခဲ့ပါတယ်။
+    - スーパー で カレー の 材料[ざいりょう] を 買[か]いました。: I bought the ingredients for curry at the supermarket. | Saya membeli bahan kari di supermarket. | စူပါမားကတ်မှာ ကာရီဟင်းချက်ဖို့ ပစ္စည်းတွေ ဝယ်ခဲ့ပါတယ်။
   混ぜる:
     - to mix | mencampur | ရောမွှေတယ်
     - たまご と 砂糖[さとう] を よく 混[ま]ぜて ください。: Mix the eggs and sugar well. | Campur telur dan gula sampai rata. | ကြက်ဥနဲ့ သကြားကို သေချာ ရောမွှေပါ။
@@ -122,13 +122,13 @@ words:
 kanji:
   味:
     - taste | rasa | အရသာ
-    - Your <mouth> says “<not yet>” and asks for one more <taste> of the soup. | <mulut> berkata “<belum>” dan ingin mencicipi <rasa> sup sekali lagi. | <ပါးစပ်> က “<မဖြစ်သေး> ဘူး” ဆိုပြီး <အရသာ> ထပ်မြည်းပါတယ်။
+    - Your <mouth> says “<not yet>” and asks for one more <taste> of the soup. | <Mulut> berkata “<belum>” dan ingin mencicipi <rasa> sup sekali lagi. | <ပါးစပ်> က “<မဖြစ်သေး> ဘူး” ဆိုပြီး <အရသာ> ထပ်မြည်းပါတယ်။
   用:
     - use | guna | အသုံး
     - A rack with two shelves and a post down the middle, holding the things you <use>. | Rak dua susun bertiang tengah, dibuat <guna> menaruh alat. | အလယ်တိုင်ပါတဲ့ နှစ်ထပ်စင်က သိပ် <အသုံး> ဝင်ပါတယ်။
   意:
     - intention | maksud | စိတ်ဆန္ဒ
-    - The <sound> inside your <heart> is your <intention>. | <bunyi> di dalam <hati> adalah <maksud> kita. | <အသံ> တိုးတိုး <နှလုံး> ထဲက ထွက်လာတာ ကိုယ့် <စိတ်ဆန္ဒ> ပါ။
+    - The <sound> inside your <heart> is your <intention>. | <Bunyi> di dalam <hati> adalah <maksud> kita. | <အသံ> တိုးတိုး <နှလုံး> ထဲက ထွက်လာတာ ကိုယ့် <စိတ်ဆန္ဒ> ပါ။
   夕:
     - evening | petang | ညနေ
     - A thin, tilted moon appears in the <evening>. | Bulan sabit miring muncul saat <petang>. | လခြမ်းစောင်းလေး ပေါ်လာတဲ့ <ညနေ> ပါ။
@@ -140,7 +140,7 @@ kanji:
     - Leaves green as <grass>, picked by a <person> from a low <tree>, make <tea>. | Daun sehijau <rumput> dipetik <orang> dari <pohon> pendek menjadi <teh>. | <မြက်> လို စိမ်းတဲ့ အရွက်ကို <လူ> က <သစ်ပင်> က ခူးတာ <လက်ဖက်> ပါ။
   走:
     - run | berlari | ပြေး
-    - The <soil> is too hot to <stop> on, so <run>! | <tanah> terlalu panas untuk <berhenti>, jadi kita <berlari>. | <မြေ> ပူလွန်းလို့ <ရပ်> မနေနိုင်ဘဲ <ပြေး> ရပါတယ်။
+    - The <soil> is too hot to <stop> on, so <run>! | <Tanah> terlalu panas untuk <berhenti>, jadi kita <berlari>. | <မြေ> ပူလွန်းလို့ <ရပ်> မနေနိုင်ဘဲ <ပြေး> ရပါတယ်။
   工:
     - craft | kerajinan | လက်မှု
     - The end of a steel girder, cut square by a master of the <craft>. | Ujung balok baja yang dipotong rapi, hasil <kerajinan> tukang. | တိတိရိရိ ဖြတ်ထားတဲ့ သံရက်မထိပ်က <လက်မှု> ပညာပါ။

@@ -364,7 +364,7 @@ passages:
       - ¶ 再来年[さらいねん]、 資格[しかく] を 取[と]る ため に 料理[りょうり] の 学校[がっこう] に 入学[にゅうがく]する 予定[よてい] です。: The year after next I plan to enter cookery school to get qualified. | Dua tahun lagi saya akan masuk sekolah masak untuk meraih sertifikat. | နောက်နှစ်နှစ်မှာ လက်မှတ်ရဖို့ အချက်အပြုတ်ကျောင်း တက်ပါမယ်။
       - 時間[じかん] が かかって も、 あきらめません。: Even if it takes time, I won't give up. | Meski lama, saya tidak akan menyerah. | အချိန်ကြာလည်း လက်မလျှော့ပါဘူး။
     questions:
-      - ask: What will Min do next year? | Apa yang Min lakukan tahun depan? | မင်း နောက်နှစ် ဘာလုပ်မလဲ။
+      - ask: What will Min do next year? | Apa yang Min lakukan tahun depan? | မင်းဆန်း နောက်နှစ် ဘာလုပ်မလဲ။
         right: 工場[こうじょう] で 働[はたら]く
         wrong:
           - 学校[がっこう] に 入[はい]る

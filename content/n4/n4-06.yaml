@@ -119,7 +119,7 @@ kanji:
     - Pitch the <tent> over the <mouth> of the well. A perfect <fit>. | Pasang <tenda> di atas <mulut> sumur. Ukurannya <cocok>. | <ရွက်ဖျင်တဲ> က ဂူရဲ့ <ပါးစပ်> ပေါက်နဲ့ <ကိုက်ညီ> ပါတယ်။
   物:
     - thing | barang | ပစ္စည်း
-    - The market <cow>, decked in <streamers>, carries every <thing> for sale. | <sapi> berhias <umbul-umbul> mengangkut <barang> ke pasar. | <နွား> က <တံခွန်> စိုက်ပြီး <ပစ္စည်း> တွေ သယ်ပါတယ်။
+    - The market <cow>, decked in <streamers>, carries every <thing> for sale. | <Sapi> berhias <umbul-umbul> mengangkut <barang> ke pasar. | <နွား> က <တံခွန်> စိုက်ပြီး <ပစ္စည်း> တွေ သယ်ပါတယ်။
   主:
     - master | tuan | သခင်
     - Wearing a pot <lid>, he plays <king>, <master> of the house. | Bermahkota <tutup panci>, ia berlagak <raja>, sang <tuan> rumah. | အိုး <အဖုံး> ဆောင်းပြီး <ဘုရင်> လုပ်နေသူက အိမ့် <သခင်> ပါ။
@@ -131,7 +131,7 @@ kanji:
     - Nobody is <exempt> from using their own <power>. It takes <effort>. | Tak ada yang <bebas dari> keharusan memakai <tenaga>. Semua perlu <usaha>. | ဆင်းရဲက <ကင်းလွတ်> ဖို့ <အား> ထုတ်ပြီး <ကြိုးစား> ရပါတယ်။
   春:
     - spring | musim semi | နွေဦး
-    - For <three> hours a <person> basks in the <sun>. It is <spring>. | <tiga> <orang> berjemur di bawah <matahari> <musim semi>. | <လူ> <သုံး> ယောက် <နေ> ပူဆာလှုံနေတဲ့ <နွေဦး> ပါ။
+    - For <three> hours a <person> basks in the <sun>. It is <spring>. | <Tiga> <orang> berjemur di bawah <matahari> <musim semi>. | <လူ> <သုံး> ယောက် <နေ> ပူဆာလှုံနေတဲ့ <နွေဦး> ပါ။
 grammar:
   te-ageru:
     means: do for someone | melakukan untuk orang lain | သူများအတွက် …ပေးတယ်
@@ -412,7 +412,7 @@ dialogues:
           - ミン の お母[かあ]さん
           - アニ の お姉[ねえ]さん
         evidence: 2
-      - ask: What will Min get? | Min akan mendapat apa? | မင်း ဘာရမလဲ။
+      - ask: What will Min get? | Min akan mendapat apa? | မင်းဆန်း ဘာရမလဲ။
         right: お菓子[かし]
         wrong:
           - コーヒー

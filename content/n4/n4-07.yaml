@@ -116,7 +116,7 @@ kanji:
     - Carry a <seedbed> on top of your own <self> and you'll feel it in your <neck>. | Junjung baki <persemaian> seorang <diri>, pegallah <leher>. | <ပျိုးခင်း> ဗန်းကို <ကိုယ်တိုင်> ရွက်တော့ <လည်ပင်း> ညောင်းပါတယ်။
   体:
     - body | tubuh | ခန္ဓာကိုယ်
-    - A <person> balances a <book> on her head to straighten her <body>. | <orang> menaruh <buku> di kepala untuk menegakkan <tubuh>. | <လူ> က <စာအုပ်> ရွက်ပြီး <ခန္ဓာကိုယ်> ကို မတ်အောင် ထားပါတယ်။
+    - A <person> balances a <book> on her head to straighten her <body>. | <Orang> menaruh <buku> di kepala untuk menegakkan <tubuh>. | <လူ> က <စာအုပ်> ရွက်ပြီး <ခန္ဓာကိုယ်> ကို မတ်အောင် ထားပါတယ်။
   重:
     - heavy | berat | လေးလံ
     - Hauling a <thousand> sacks to the <village> is <heavy> work. | Mengangkut <seribu> karung ke <desa> sungguh <berat>. | အိတ် <တစ်ထောင်> ကို <ရွာ> အထိ ထမ်းရတာ <လေးလံ> ပါတယ်။
@@ -125,10 +125,10 @@ kanji:
     - Who keeps a <box> for each <arrow> he pulls out? The <doctor>. | Siapa punya <kotak> berisi <panah> yang dicabutnya? Sang <dokter>. | <သေတ္တာ> ထဲကို နုတ်ပြီးသား <မြား> ထည့်နေသူက <ဆရာဝန်> ပါ။
   者:
     - someone | seseorang | ပုဂ္ဂိုလ်
-    - The <old man> sits in the <sun>, telling how he was once <someone>. | <kakek> berjemur di bawah <matahari>, menunggu <seseorang>. | <အဘိုးအို> က <နေ> ပူဆာလှုံရင်း <ပုဂ္ဂိုလ်> တစ်ဦးကို စောင့်နေပါတယ်။
+    - The <old man> sits in the <sun>, telling how he was once <someone>. | <Kakek> berjemur di bawah <matahari>, menunggu <seseorang>. | <အဘိုးအို> က <နေ> ပူဆာလှုံရင်း <ပုဂ္ဂိုလ်> တစ်ဦးကို စောင့်နေပါတယ်။
   薬:
     - medicine | obat | ဆေး
-    - The <grass> that makes life <fun> again is <medicine>. | <rumput> yang membuat si sakit <senang> lagi adalah <obat>. | ဘဝကို ပြန် <ပျော်စရာ> ဖြစ်စေတဲ့ <မြက်> က <ဆေး> ပါ။
+    - The <grass> that makes life <fun> again is <medicine>. | <Rumput> yang membuat si sakit <senang> lagi adalah <obat>. | ဘဝကို ပြန် <ပျော်စရာ> ဖြစ်စေတဲ့ <မြက်> က <ဆေး> ပါ။
   弱:
     - weak | lemah | အားနည်း
     - One <bow>, then another, gets coated in <ice> and turns <weak>. | Dua <busur> berlapis <es> menjadi <lemah>. | <လေး> နှစ်လက် <ရေခဲ> ကပ်ပြီး <အားနည်း> သွားပါတယ်။

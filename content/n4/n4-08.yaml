@@ -113,7 +113,7 @@ kanji:
     - A guard stands on the line with one arm out to make you <stop>. | Penjaga di garis merentangkan tangan agar kamu <berhenti>. | အစောင့်က မျဉ်းပေါ်မှာ လက်ဆန့်ပြီး <ရပ်> ခိုင်းပါတယ်။
   明:
     - bright | terang | လင်း
-    - With <sun> and <moon> side by side, the sky is <bright>. | <matahari> dan <bulan> berdampingan, langit pun <terang>. | <နေ> နဲ့ <လ> ယှဉ်ထွက်တော့ ကောင်းကင် <လင်း> ပါတယ်။
+    - With <sun> and <moon> side by side, the sky is <bright>. | <Matahari> dan <bulan> berdampingan, langit pun <terang>. | <နေ> နဲ့ <လ> ယှဉ်ထွက်တော့ ကောင်းကင် <လင်း> ပါတယ်။
   回:
     - turn; times | putar; kali | လှည့်; ကြိမ်
     - In its <enclosure>, a puppy chases its tail with open <mouth>, <turn> after turn. | Di dalam <pagar keliling>, <mulut> anjing mengejar ekornya, <putar> terus. | <ခြံဝင်း> ထဲမှာ ခွေးလေးက <ပါးစပ်> နဲ့ အမြီးကို <လှည့်> ကိုက်နေပါတယ်။
@@ -122,16 +122,16 @@ kanji:
     - A bent arm flexes to show its <power>. | Lengan ditekuk memamerkan <tenaga>. | လက်မောင်းကွေးပြီး <အား> ပြနေပါတယ်။
   作:
     - make | buat | ပြုလုပ်
-    - A <person> takes an <adze> to a log to <make> a boat. | <orang> itu memegang <beliung>. Perahulah yang ia <buat>. | <လူ> က <ပဲခွပ်> နဲ့ လှေ <ပြုလုပ်> ပါတယ်။
+    - A <person> takes an <adze> to a log to <make> a boat. | <Orang> itu memegang <beliung>. Perahulah yang ia <buat>. | <လူ> က <ပဲခွပ်> နဲ့ လှေ <ပြုလုပ်> ပါတယ်။
   業:
     - business | usaha | လုပ်ငန်း
-    - A <seedbed>, a <sheep> and a fruit <tree> are enough to start a <business>. | <persemaian>, <domba>, dan <pohon> buah cukup untuk memulai <usaha>. | <ပျိုးခင်း>၊ <သိုး> နဲ့ <သစ်ပင်> ရှိရင် <လုပ်ငန်း> စနိုင်ပါပြီ။
+    - A <seedbed>, a <sheep> and a fruit <tree> are enough to start a <business>. | <Persemaian>, <domba>, dan <pohon> buah cukup untuk memulai <usaha>. | <ပျိုးခင်း>၊ <သိုး> နဲ့ <သစ်ပင်> ရှိရင် <လုပ်ငန်း> စနိုင်ပါပြီ။
   知:
     - know | tahu | သိ
     - The answer flies like an <arrow> from your <mouth> when you <know>. | Jawaban melesat bagai <panah> dari <mulut> orang yang <tahu>. | အဖြေက <မြား> လို <ပါးစပ်> က ထွက်လာတာ <သိ> လို့ပါ။
   働:
     - work | bekerja | အလုပ်လုပ်
-    - A <person> on the <move> all day is at <work>. | <orang> yang <bergerak> seharian sedang <bekerja>. | <လူ> က တစ်နေကုန် <လှုပ်ရှား> ပြီး <အလုပ်လုပ်> ပါတယ်။
+    - A <person> on the <move> all day is at <work>. | <Orang> yang <bergerak> seharian sedang <bekerja>. | <လူ> က တစ်နေကုန် <လှုပ်ရှား> ပြီး <အလုပ်လုပ်> ပါတယ်။
 grammar:
   imperative-form:
     means: do it! (an order) | lakukan! (perintah) | …စမ်း (အမိန့်)
@@ -391,7 +391,7 @@ passages:
           - 機械[きかい] が 動[うご]いて いた から
           - 道具[どうぐ] が 壊[こわ]れて いた から
         evidence: 3
-      - ask: What should Min do next time? | Lain kali Min harus apa? | နောက်တစ်ခါ မင်း ဘာလုပ်ရမလဲ။
+      - ask: What should Min do next time? | Lain kali Min harus apa? | နောက်တစ်ခါ မင်းဆန်း ဘာလုပ်ရမလဲ။
         right: 道具[どうぐ] で 取[と]る
         wrong:
           - 手袋[てぶくろ] を して 取[と]る

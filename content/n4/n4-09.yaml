@@ -31,7 +31,7 @@ words:
     - 休[やす]み だった ので、 別[べつ] の 店[みせ] へ 行[い]きました。: It was closed, so I went to another shop. | Karena tutup, saya ke toko lain. | ပိတ်ထားလို့ တခြားဆိုင် သွားခဲ့ပါတယ်။
   レシート:
     - receipt | struk | ပြေစာ
-    - お釣[つ]り と レシート を もらいました。: I got my change and a receipt. | Saya menerima kembalian dan struk. | အကြွေနဲ့ ပြေစာ ရပါတယ်။
+    - お釣[つ]り と レシート を もらいました。: I got my change and a receipt. | Saya menerima kembalian dan struk. | ပြန်အမ်းငွေနဲ့ ပြေစာ ရပါတယ်။
   取り替える:
     - to exchange; to replace | menukar | လဲလှယ်တယ်
     - 古[ふる]い 電池[でんち] を 新[あたら]しい の と 取[と]り替[か]えます。: I replace the old battery with a new one. | Baterai lama saya tukar dengan yang baru. | ဓာတ်ခဲဟောင်းကို အသစ်နဲ့ လဲပါတယ်။
@@ -107,7 +107,7 @@ words:
 kanji:
   洋:
     - ocean; Western | samudra; Barat | သမုဒ္ဒရာ
-    - <water> with waves as woolly as <sheep> is the open <ocean>. | <air> berombak putih seperti kawanan <domba> adalah <samudra>. | <ရေ> လှိုင်းတွေ <သိုး> အုပ်လို ဖြူနေတာ <သမုဒ္ဒရာ> ပါ။
+    - <Water> with waves as woolly as <sheep> is the open <ocean>. | <Air> berombak putih seperti kawanan <domba> adalah <samudra>. | <ရေ> လှိုင်းတွေ <သိုး> အုပ်လို ဖြူနေတာ <သမုဒ္ဒရာ> ပါ။
   服:
     - clothing | pakaian | အဝတ်အစား
     - By the <moon>, a tailor presses his <seal> <again> onto new <clothing>. | Di bawah <bulan>, penjahit mengecap <stempel> <lagi> pada <pakaian>. | <လ> ရောင်အောက်မှာ <တံဆိပ်တုံး> ကို <နောက်တစ်ခါ> ထပ်နှိပ်နေတာ <အဝတ်အစား> ပေါ်မှာပါ။
@@ -116,7 +116,7 @@ kanji:
     - A runner with arms spread wide turns in a new <direction>. | Pelari merentangkan tangan dan berbelok <arah>. | လက်ဆန့်ထားတဲ့ အပြေးသမားက တစ် <ဘက်> ကို ကွေ့လိုက်ပါတယ်။
   売:
     - sell | jual | ရောင်း
-    - A poor <warrior> spreads a <cover> over his <legs> and lays out things to <sell>. | <kesatria> miskin menggelar <tudung> di atas <tungkai> untuk barang yang ia <jual>. | <သူရဲကောင်း> က <အုပ်ဆောင်း> ကို <ခြေတံ> ပေါ်တင်ပြီး ပစ္စည်း <ရောင်း> ပါတယ်။
+    - A poor <warrior> spreads a <cover> over his <legs> and lays out things to <sell>. | <Kesatria> miskin menggelar <tudung> di atas <tungkai> untuk barang yang ia <jual>. | <သူရဲကောင်း> က <အုပ်ဆောင်း> ကို <ခြေတံ> ပေါ်တင်ပြီး ပစ္စည်း <ရောင်း> ပါတယ်။
   品:
     - goods | barang dagangan | ကုန်ပစ္စည်း
     - One <mouth> after another, three in all, praises the <goods>. | Tiga <mulut> sekaligus memuji <barang dagangan>. | <ပါးစပ်> သုံးပေါက်က ချီးကျူးနေတဲ့ <ကုန်ပစ္စည်း> ပါ။
@@ -125,7 +125,7 @@ kanji:
     - Before you say your <words> at the <ceremony>, give them a <try>. | Sebelum mengucapkan <kata> sambutan di <upacara>, <coba> dulu. | <အခမ်းအနား> မှာ ပြောမယ့် <စကား> ကို အရင် <စမ်း> ပြောပါတယ်။
   黒:
     - black | hitam | အနက်
-    - A <village> over the <flames> is burnt <black>. | <desa> dilalap <kobaran> hingga <hitam>. | <ရွာ> ကို <မီးတောက်> လောင်ပြီး <အနက်> ရောင် ဖြစ်သွားပါတယ်။
+    - A <village> over the <flames> is burnt <black>. | <Desa> dilalap <kobaran> hingga <hitam>. | <ရွာ> ကို <မီးတောက်> လောင်ပြီး <အနက်> ရောင် ဖြစ်သွားပါတယ်။
   地:
     - ground | daratan | မြေပြင်
     - Belly on the <soil>, a <snake> knows every bump in the <ground>. | Merayap di <tanah>, <ular> hafal seluruh <daratan>. | <မြေ> ပေါ် တွားသွားတဲ့ <မြွေ> က <မြေပြင်> ကို အကုန်သိပါတယ်။
@@ -406,7 +406,7 @@ dialogues:
       - (woman) よく 似合[にあ]います よ。 九千円[きゅうせんえん] です が、 現金[げんきん] なら 八千円[はっせんえん] です。: It suits you. It's 9,000 yen, or 8,000 in cash. | Cocok sekali. Harganya 9.000 yen, kalau tunai 8.000. | သိပ်လိုက်ပါတယ်။ ယန်းကိုးထောင်ပါ၊ ငွေသားဆို ရှစ်ထောင်ပါ။
       - (min) 千円[せんえん] も 違[ちが]う んです か。 現金[げんきん] で 払[はら]います。: A whole thousand yen less? I'll pay cash. | Bedanya sampai seribu yen? Saya bayar tunai. | တစ်ထောင်တောင် ကွာတာလား။ ငွေသားနဲ့ ပေးမယ်။
     questions:
-      - ask: Which colour does Min buy? | Min membeli warna apa? | မင်း ဘာအရောင် ဝယ်လဲ။
+      - ask: Which colour does Min buy? | Min membeli warna apa? | မင်းဆန်း ဘာအရောင် ဝယ်လဲ။
         right: 赤[あか]
         wrong:
           - 黒[くろ]

@@ -116,7 +116,7 @@ kanji:
     - Measure with a <ruler> how far the sun has climbed since <dawn>. It is full <daytime>. | Ukur dengan <penggaris> tinggi matahari sejak <fajar>. Sudah <siang>. | <အရုဏ်> ကတည်းက နေတက်တာကို <ပေတံ> နဲ့ တိုင်းကြည့်တော့ <နေ့လယ်> ရောက်ပါပြီ။
   不:
     - not | tidak | မ (အငြင်း)
-    - <one> <slash> and a <crack> in the plate, and it will <not> sell. | Ada <satu> <garis miring> dan <retakan> di piring, jadi <tidak> laku. | <မျဉ်းစောင်း> <တစ်> ကြောင်းနဲ့ <အက်ကြောင်း> ပါတဲ့ ပန်းကန်ကို <မ> ဝယ်ကြပါဘူး။
+    - <One> <slash> and a <crack> in the plate, and it will <not> sell. | Ada <satu> <garis miring> dan <retakan> di piring, jadi <tidak> laku. | <မျဉ်းစောင်း> <တစ်> ကြောင်းနဲ့ <အက်ကြောင်း> ပါတဲ့ ပန်းကန်ကို <မ> ဝယ်ကြပါဘူး။
   持:
     - hold | pegang | ကိုင်
     - Put out your <hand> at the <temple> and you get a candle to <hold>. | Ulurkan <tangan> di <kuil>, lalu <pegang> lilinnya. | <ဘုရားကျောင်း> မှာ <လက်> နဲ့ ဖယောင်းတိုင် <ကိုင်> ပါတယ်။
@@ -128,10 +128,10 @@ kanji:
     - Under a <cover>, you <give> your friend your homework to <copy>. | Di bawah <tudung>, kamu <memberi> teman PR untuk ia <salin>. | <အုပ်ဆောင်း> အောက်ကနေ အိမ်စာ <ပေး> ပြီး <ကူး> ခိုင်းပါတယ်။
   考:
     - think | berpikir | စဉ်းစား
-    - An <old man> scratches the sand with a <bent twig> to help him <think>. | <kakek> menggores pasir dengan <ranting bengkok> sambil <berpikir>. | <အဘိုးအို> က <ကိုင်းကောက်> နဲ့ သဲခြစ်ရင်း <စဉ်းစား> ပါတယ်။
+    - An <old man> scratches the sand with a <bent twig> to help him <think>. | <Kakek> menggores pasir dengan <ranting bengkok> sambil <berpikir>. | <အဘိုးအို> က <ကိုင်းကောက်> နဲ့ သဲခြစ်ရင်း <စဉ်းစား> ပါတယ်။
   始:
     - begin | mulai | စတင်
-    - A <woman> steps onto the <platform>, and the show can <begin>. | <perempuan> naik ke <panggung>, acara pun <mulai>. | <မိန်းမ> တစ်ယောက် <စင်> ပေါ်တက်လာတော့ ပွဲ <စတင်> ပါတယ်။
+    - A <woman> steps onto the <platform>, and the show can <begin>. | <Perempuan> naik ke <panggung>, acara pun <mulai>. | <မိန်းမ> တစ်ယောက် <စင်> ပေါ်တက်လာတော့ ပွဲ <စတင်> ပါတယ်။
 grammar:
   about-to-tokoro:
     means: be just about to | baru akan | …တော့မလို့

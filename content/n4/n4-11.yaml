@@ -113,13 +113,13 @@ kanji:
     - Under the <table> an <insect> clings to a <slash> of straw, hiding from the <wind>. | Di bawah <meja>, <serangga> berpegangan pada <garis miring> agar tak terbawa <angin>. | <စားပွဲ> အောက်မှာ <ပိုးကောင်> က <မျဉ်းစောင်း> ကို ဖက်ပြီး <လေ> ခိုနေပါတယ်။
   暑:
     - hot weather | cuaca panas | ရာသီပူ
-    - The <sun> sits right on top of <someone>. What <hot weather>! | <matahari> tepat di atas kepala <seseorang>. Sungguh <cuaca panas>! | <နေ> က <ပုဂ္ဂိုလ်> တစ်ဦးရဲ့ ခေါင်းပေါ် တည့်တည့်ရောက်လို့ <ရာသီပူ> လှပါတယ်။
+    - The <sun> sits right on top of <someone>. What <hot weather>! | <Matahari> tepat di atas kepala <seseorang>. Sungguh <cuaca panas>! | <နေ> က <ပုဂ္ဂိုလ်> တစ်ဦးရဲ့ ခေါင်းပေါ် တည့်တည့်ရောက်လို့ <ရာသီပူ> လှပါတယ်။
   送:
     - send | mengirim | ပို့
     - A bee with <feelers> takes the <road> through the <sky> with the letter you <send>. | Lebah ber-<sungut> menempuh <jalan> di <langit> untuk <mengirim> surat. | <ဦးမှင်> ပါတဲ့ ပျားက <ကောင်းကင်> <လမ်း> ကနေ စာ <ပို့> ပါတယ်။
   暗:
     - dark | gelap | မှောင်
-    - The <sun> has set and only <sound> guides you in the <dark>. | <matahari> terbenam, tinggal <bunyi> yang menuntun dalam <gelap>. | <နေ> ဝင်ပြီး <အသံ> ပဲ ကြားရအောင် <မှောင်> သွားပါတယ်။
+    - The <sun> has set and only <sound> guides you in the <dark>. | <Matahari> terbenam, tinggal <bunyi> yang menuntun dalam <gelap>. | <နေ> ဝင်ပြီး <အသံ> ပဲ ကြားရအောင် <မှောင်> သွားပါတယ်။
   質:
     - quality | mutu | အရည်အသွေး
     - One <axe>, then another <axe>, hits the <shell> to test its <quality>. | Satu <kapak>, lalu <kapak> lain, memukul <kerang> untuk menguji <mutu>. | <ပုဆိန်> တစ်လက်ပြီး <ပုဆိန်> တစ်လက်နဲ့ <ခရု> ကို ထုပြီး <အရည်အသွေး> စမ်းပါတယ်။
@@ -128,10 +128,10 @@ kanji:
     - A <person> comes to your door to <renew> your visa. How <convenient>! | Ada <orang> datang ke rumah untuk <memperbarui> visamu. Sungguh <praktis>! | <လူ> တစ်ယောက်က အိမ်အထိလာပြီး ဗီဇာ <အသစ်လဲ> ပေးလို့ <အဆင်ပြေ> ပါတယ်။
   秋:
     - autumn | musim gugur | ဆောင်းဦး
-    - Each <rice stalk> glows like <fire> in <autumn>. | <padi> menyala seperti <api> pada <musim gugur>. | <စပါးပင်> တွေ <မီး> လို ဝင်းနေတာ <ဆောင်းဦး> ပါ။
+    - Each <rice stalk> glows like <fire> in <autumn>. | <Padi> menyala seperti <api> pada <musim gugur>. | <စပါးပင်> တွေ <မီး> လို ဝင်းနေတာ <ဆောင်းဦး> ပါ။
   軽:
     - lightweight | ringan | ပေါ့
-    - The <car> bounces off the <soil> <again>, it is so <lightweight>. | <mobil> itu memantul <lagi> dari <tanah> karena sangat <ringan>. | <ကား> က <မြေ> ပေါ်ကနေ <နောက်တစ်ခါ> ခုန်တက်ရအောင် <ပေါ့> ပါတယ်။
+    - The <car> bounces off the <soil> <again>, it is so <lightweight>. | <Mobil> itu memantul <lagi> dari <tanah> karena sangat <ringan>. | <ကား> က <မြေ> ပေါ်ကနေ <နောက်တစ်ခါ> ခုန်တက်ရအောင် <ပေါ့> ပါတယ်။
 grammar:
   hearsay-sou:
     means: I hear that | katanya | …တဲ့
@@ -210,7 +210,7 @@ grammar:
       〜でしょう: でしょう is a guess that needs no visible sign. | でしょう adalah dugaan tanpa perlu tanda. | でしょう က မမြင်ရဘဲ ခန့်မှန်းလို့ ရပါတယ်။
     examples:
       - 今[いま]にも 雨[あめ] が 降[ふ]り<そう です>。: It looks about to rain at any moment. | Tampaknya sebentar lagi hujan. | အခုပဲ မိုးရွာတော့မယ့်ပုံပဲ။
-      - あ、 ボタン が 落[お]ち<そう です> よ。: Oh, your button is about to fall off. | Eh, kancingmu hampir jatuh. | ကြယ်သီး ပြုတ်ကျတော့မယ်နော်။
+      - あ、 財布[さいふ] が 落[お]ち<そう です> よ。: Oh, your wallet is about to fall out. | Eh, dompet Anda hampir jatuh. | ပိုက်ဆံအိတ် ပြုတ်ကျတော့မယ်နော်။
       - 風[かぜ] で かさ が 壊[こわ]れ<そう です>。: My umbrella is about to break in the wind. | Payung saya hampir rusak kena angin. | လေကြောင့် ထီး ပျက်တော့မယ့်ပုံပဲ။
     exercises:
       - choose:

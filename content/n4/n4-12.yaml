@@ -110,10 +110,10 @@ kanji:
     - Under <one> hat I drag my <self> along on a <slow foot> all <summer>. | Di bawah <satu> topi, kuseret <diri> dengan <kaki lamban> sepanjang <musim panas>. | ဦးထုပ် <တစ်> လုံးဆောင်းပြီး <ကိုယ်တိုင်> <နှေးတဲ့ခြေ> နဲ့ လျှောက်ရတဲ့ <နွေ> ပါ။
   冬:
     - winter | musim dingin | ဆောင်း
-    - A <slow foot> edges over the <ice> in <winter>. | <kaki lamban> meniti <es> pada <musim dingin>. | <နှေးတဲ့ခြေ> နဲ့ <ရေခဲ> ပေါ် လျှောက်ရတာ <ဆောင်း> ပါ။
+    - A <slow foot> edges over the <ice> in <winter>. | <Kaki lamban> meniti <es> pada <musim dingin>. | <နှေးတဲ့ခြေ> နဲ့ <ရေခဲ> ပေါ် လျှောက်ရတာ <ဆောင်း> ပါ။
   英:
     - England | Inggris | အင်္ဂလန်
-    - Perfect <grass> grows on the <centre> court in <England>. | <rumput> rapi tumbuh di lapangan <pusat> di <Inggris>. | <ဗဟို> တင်းနစ်ကွင်းမှာ <မြက်> စိမ်းနေတာ <အင်္ဂလန်> ပါ။
+    - Perfect <grass> grows on the <centre> court in <England>. | <Rumput> rapi tumbuh di lapangan <pusat> di <Inggris>. | <ဗဟို> တင်းနစ်ကွင်းမှာ <မြက်> စိမ်းနေတာ <အင်္ဂလန်> ပါ။
   頭:
     - head | kepala | ခေါင်း
     - Balance a <bean> on top and you cannot move your <head>. | Taruh <kacang> di ubun-ubun, lalu jangan gerakkan <kepala>. | <ပဲ> စေ့ တင်ထားလို့ မလှုပ်ရဲတဲ့ <ခေါင်း> ပါ။
@@ -122,10 +122,10 @@ kanji:
     - Who would <mourn> a beetle's <feelers>, snapped by a <slash>? My <younger brother>. | Siapa yang <berkabung> karena <sungut> kumbang patah jadi <garis miring>? <adik laki-laki> saya. | ပိုးကောင် <ဦးမှင်> ကျိုးပြီး <မျဉ်းစောင်း> ဖြစ်လို့ <ဝမ်းနည်းကြေကွဲ> နေတာ <ညီ> ပါ။
   姉:
     - elder sister | kakak perempuan | အစ်မ
-    - The <woman> who leads me through the <market> is my <elder sister>. | <perempuan> yang menuntunku di <pasar> adalah <kakak perempuan>. | <ဈေး> ထဲမှာ လက်ဆွဲခေါ်တဲ့ <မိန်းမ> က <အစ်မ> ပါ။
+    - The <woman> who leads me through the <market> is my <elder sister>. | <Perempuan> yang menuntunku di <pasar> adalah <kakak perempuan>. | <ဈေး> ထဲမှာ လက်ဆွဲခေါ်တဲ့ <မိန်းမ> က <အစ်မ> ပါ။
   借:
     - borrow | meminjam | ချေးယူ
-    - That <person> took my book <long ago>, asking only to <borrow> it. | <orang> itu membawa bukuku <dahulu>, katanya hanya <meminjam>. | အဲဒီ <လူ> က <ရှေးတုန်းက> စာအုပ် <ချေးယူ> သွားတာပါ။
+    - That <person> took my book <long ago>, asking only to <borrow> it. | <Orang> itu membawa bukuku <dahulu>, katanya hanya <meminjam>. | အဲဒီ <လူ> က <ရှေးတုန်းက> စာအုပ် <ချေးယူ> သွားတာပါ။
   去:
     - gone | berlalu | ထွက်ခွာ
     - Only a <triangle> mark is left in the <soil>. The tent is <gone>. | Tinggal bekas <segitiga> di <tanah>. Masa berkemah sudah <berlalu>. | <မြေ> ပေါ်မှာ <တြိဂံ> တဲရာပဲ ချန်ပြီး <ထွက်ခွာ> သွားပါပြီ။

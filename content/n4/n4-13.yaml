@@ -107,7 +107,7 @@ words:
 kanji:
   仕:
     - serve | mengabdi | အမှုထမ်း
-    - A <person> kneels beside a <warrior>, ready to <serve>. | <orang> berlutut di sisi <kesatria>, siap <mengabdi>. | <လူ> က <သူရဲကောင်း> ဘေးမှာ <အမှုထမ်း> ပါတယ်။
+    - A <person> kneels beside a <warrior>, ready to <serve>. | <Orang> berlutut di sisi <kesatria>, siap <mengabdi>. | <လူ> က <သူရဲကောင်း> ဘေးမှာ <အမှုထမ်း> ပါတယ်။
   妹:
     - younger sister | adik perempuan | ညီမ
     - She is <not yet> a <woman>, my <younger sister>. | Ia <belum> menjadi <perempuan> dewasa, <adik perempuan> saya. | <မိန်းမ> ကြီး <မဖြစ်သေး> တာ <ညီမ> ပါ။
@@ -116,7 +116,7 @@ kanji:
     - High notes are <possible>, low notes <possible>, until a <lack> of breath ends the <song>. | Nada tinggi <bisa>, rendah <bisa>, sampai <kurang> napas di akhir <lagu>. | အသံမြင့် <ဖြစ်နိုင်>၊ အသံနိမ့် <ဖြစ်နိုင်> ပေမဲ့ လေ <ချို့တဲ့> လို့ <သီချင်း> ရပ်သွားပါတယ်။
   帰:
     - go home | pulang | အိမ်ပြန်
-    - The cook's <fingers> wipe the <knife> with a <cloth> and put on its <cover>. Time to <go home>. | <jari> koki mengusap <pisau> dengan <lap>, memasang <tudung>, lalu <pulang>. | <လက်ချောင်း> နဲ့ <ဓားမြှောင်> ကို <ပဝါ> သုတ်၊ <အုပ်ဆောင်း> အုပ်ပြီး <အိမ်ပြန်> ပါတယ်။
+    - The cook's <fingers> wipe the <knife> with a <cloth> and put on its <cover>. Time to <go home>. | <Jari> koki mengusap <pisau> dengan <lap>, memasang <tudung>, lalu <pulang>. | <လက်ချောင်း> နဲ့ <ဓားမြှောင်> ကို <ပဝါ> သုတ်၊ <အုပ်ဆောင်း> အုပ်ပြီး <အိမ်ပြန်> ပါတယ်။
   低:
     - low | rendah | နိမ့်
     - Each <person> of the <clan> ducks under <one> bar, set very <low>. | Tiap <orang> dalam <marga> merunduk di bawah <satu> palang <rendah>. | <မျိုးနွယ်> ထဲက <လူ> တိုင်း ငုံ့ဝင်ရတဲ့ တန်း <တစ်> ချောင်းက <နိမ့်> ပါတယ်။
@@ -125,7 +125,7 @@ kanji:
     - Chop the <grass> into <dice> and call it a <vegetable>. | Potong <rumput> sebesar <dadu>, jadilah <sayur>. | <မြက်> ကို <အန်စာတုံး> လို လှီးတော့ <ဟင်းရွက်> ဖြစ်သွားပါတယ်။
   兄:
     - elder brother | kakak laki-laki | အစ်ကို
-    - A bossy <mouth> on long <legs> is my <elder brother>. | <mulut> cerewet di atas <tungkai> panjang, itulah <kakak laki-laki>. | <ခြေတံ> ရှည်ပြီး <ပါးစပ်> က ဆရာလုပ်တာ <အစ်ကို> ပါ။
+    - A bossy <mouth> on long <legs> is my <elder brother>. | <Mulut> cerewet di atas <tungkai> panjang, itulah <kakak laki-laki>. | <ခြေတံ> ရှည်ပြီး <ပါးစပ်> က ဆရာလုပ်တာ <အစ်ကို> ပါ။
   図:
     - diagram | bagan | ပုံကြမ်း
     - In an <enclosure>, <sparks> and crossed <shears> mark the treasure on a <diagram>. | Dalam <pagar keliling>, <percikan> dan <gunting> menandai harta pada <bagan>. | <ခြံဝင်း> ထဲမှာ <မီးပွား> နဲ့ <ကတ်ကြေး> အမှတ်အသား ပြထားတဲ့ ရတနာ <ပုံကြမ်း> ပါ။
@@ -451,7 +451,7 @@ dialogues:
       - (ani) すてき。 わたし も 知[し]ってる 人[ひと]？: Lovely. Someone I know? | Manisnya. Aku kenal? | ကောင်းလိုက်တာ။ ငါသိတဲ့သူလား။
       - (min) うん、 石川[いしかわ] さん。 釣[つ]り だ よ。 あ、 もう 行[い]かなきゃ。: Yes, Mr Ishikawa. We're going fishing. Oh, got to go. | Ya, Pak Ishikawa. Memancing. Ah, aku harus pergi. | အင်း၊ အီရှိကာဝါဆန်း။ ငါးမျှားမှာ။ သွားမှ ဖြစ်တော့မယ်။
     questions:
-      - ask: What is Min going to do? | Apa yang akan dilakukan Min? | မင်း ဘာသွားလုပ်မှာလဲ။
+      - ask: What is Min going to do? | Apa yang akan dilakukan Min? | မင်းဆန်း ဘာသွားလုပ်မှာလဲ။
         right: 釣[つ]り
         wrong: [デート, サッカー]
         evidence: 6

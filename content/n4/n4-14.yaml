@@ -107,13 +107,13 @@ words:
 kanji:
   特:
     - special | istimewa | ထူးခြား
-    - A <cow> that lives in a <temple> must be <special>. | <sapi> yang tinggal di <kuil> pasti <istimewa>. | <ဘုရားကျောင်း> မှာ နေရတဲ့ <နွား> က <ထူးခြား> ပါတယ်။
+    - A <cow> that lives in a <temple> must be <special>. | <Sapi> yang tinggal di <kuil> pasti <istimewa>. | <ဘုရားကျောင်း> မှာ နေရတဲ့ <နွား> က <ထူးခြား> ပါတယ်။
   別:
     - separate | pisah | ခွဲ
-    - A kiss on the <mouth>, a last <hug>, and the whistle cuts like a <knife> as you <separate>. | <mulut> pamit, <pelukan> terakhir, dan hati bagai diiris <pisau> saat <pisah>. | <ပါးစပ်> က နှုတ်ဆက်၊ <ပွေ့ဖက်> ပြီး <ဓားမြှောင်> နဲ့ မွှန်းသလို <ခွဲ> ရပါတယ်။
+    - A kiss on the <mouth>, a last <hug>, and the whistle cuts like a <knife> as you <separate>. | <Mulut> pamit, <pelukan> terakhir, dan hati bagai diiris <pisau> saat <pisah>. | <ပါးစပ်> က နှုတ်ဆက်၊ <ပွေ့ဖက်> ပြီး <ဓားမြှောင်> နဲ့ မွှန်းသလို <ခွဲ> ရပါတယ်။
   正:
     - correct | benar | မှန်
-    - To <stop> at that <one> white line is <correct>. | <berhenti> tepat di <satu> garis putih itu <benar>. | မျဉ်း <တစ်> ကြောင်းရှေ့မှာ <ရပ်> တာ <မှန်> ပါတယ်။
+    - To <stop> at that <one> white line is <correct>. | <Berhenti> tepat di <satu> garis putih itu <benar>. | မျဉ်း <တစ်> ကြောင်းရှေ့မှာ <ရပ်> တာ <မှန်> ပါတယ်။
   開:
     - open | buka | ဖွင့်
     - Lift the <gate bar> and the <gate> swings <open>. | Angkat <palang pintu> dari <gerbang>, lalu <buka>. | <ဂိတ်တံခါး> က <တံခါးကျင်> ကို မပြီး <ဖွင့်> ပါ။
@@ -122,7 +122,7 @@ kanji:
     - With just one <triangle> of a tent inside, the <shed> looks <wide>. | Hanya berisi satu tenda <segitiga>, <pondok> itu tampak <luas>. | <တြိဂံ> တဲလေး တစ်လုံးပဲ ရှိလို့ <အဖီ> က <ကျယ်> နေပါတယ်။
   館:
     - hall | gedung | ခန်းမ
-    - <food> for the visiting <official> is served in the great <hall>. | <makanan> untuk <pejabat> dihidangkan di <gedung>. | <အရာရှိ> အတွက် <အစာ> ကို ပြင်ထားတဲ့ <ခန်းမ> ပါ။
+    - <Food> for the visiting <official> is served in the great <hall>. | <Makanan> untuk <pejabat> dihidangkan di <gedung>. | <အရာရှိ> အတွက် <အစာ> ကို ပြင်ထားတဲ့ <ခန်းမ> ပါ။
   教:
     - teach | ajar | သင်ပေး
     - Grandfather taps his <cane> on the words <filial duty>, the thing he most wants to <teach>. | Kakek menunjuk kata <bakti> dengan <rotan>, begitulah cara dia memberi <ajar>. | အဘိုးက <ကြိမ်လုံး> ကိုင်ပြီး <မိဘကျေးဇူးဆပ်> ဖို့ <သင်ပေး> ပါတယ်။
@@ -414,7 +414,7 @@ dialogues:
           - Ono's grandson's | Cucu Bu Ono | ဒေါ်အိုနိုရဲ့ မြေး
           - Min's father's | Ayah Min | မင်းရဲ့ အဖေ
         evidence: 3
-      - ask: What must Min do? | Apa yang harus Min lakukan? | မင်း ဘာလုပ်ရမလဲ။
+      - ask: What must Min do? | Apa yang harus Min lakukan? | မင်းဆန်း ဘာလုပ်ရမလဲ။
         right: 左[ひだり] を 上[うえ] に する
         wrong:
           - 右[みぎ] を 上[うえ] に する

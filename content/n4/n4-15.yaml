@@ -107,7 +107,7 @@ words:
 kanji:
   以:
     - from a limit | dari batas | မှစ၍
-    - A <person> marks a <dot> with a <rod> and measures everything <from a limit>. | <orang> menandai <titik> dengan <tongkat>, lalu mengukur <dari batas> itu. | <လူ> က <တုတ်> နဲ့ <အစက်> ချပြီး အဲဒီနေရာ <မှစ၍> တိုင်းပါတယ်။
+    - A <person> marks a <dot> with a <rod> and measures everything <from a limit>. | <Orang> menandai <titik> dengan <tongkat>, lalu mengukur <dari batas> itu. | <လူ> က <တုတ်> နဲ့ <အစက်> ချပြီး အဲဒီနေရာ <မှစ၍> တိုင်းပါတယ်။
   字:
     - character | huruf | စာလုံး
     - Under the school <roof>, a <child> writes a first <character>. | Di bawah <atap> sekolah, <anak> menulis <huruf> pertamanya. | ကျောင်း <အမိုး> အောက်မှာ <ကလေး> က ပထမဆုံး <စာလုံး> ရေးပါတယ်။
@@ -125,13 +125,13 @@ kanji:
     - Lift the <lid> and pop a <small> sweet in your <mouth>, a treat from the <capital>. | Buka <tutup panci>, masukkan kue <kecil> ke <mulut>, oleh-oleh dari <ibu kota>. | <အဖုံး> ဖွင့်ပြီး <ပါးစပ်> ထဲ ထည့်တဲ့ မုန့် <သေး> လေးက <မြို့တော်> လက်ဆောင်ပါ။
   村:
     - village | desa | ရွာ
-    - The old <tree> grows an <inch> a year, the only news in the <village>. | <pohon> tua tumbuh satu <inci>, itulah satu-satunya berita di <desa>. | <သစ်ပင်> တစ် <လက်မ> ရှည်လာတာတောင် သတင်းဖြစ်တဲ့ <ရွာ> ပါ။
+    - The old <tree> grows an <inch> a year, the only news in the <village>. | <Pohon> tua tumbuh satu <inci>, itulah satu-satunya berita di <desa>. | <သစ်ပင်> တစ် <လက်မ> ရှည်လာတာတောင် သတင်းဖြစ်တဲ့ <ရွာ> ပါ။
   切:
     - cut | potong | ဖြတ်
-    - <seven> melons, one <sword>, one <cut>. | <tujuh> melon, satu <pedang>, sekali <potong>. | ဖရဲသီး <ခုနစ်> လုံးကို <ဓား> တစ်ချက်တည်းနဲ့ <ဖြတ်> ပါတယ်။
+    - <Seven> melons, one <sword>, one <cut>. | <Tujuh> melon, satu <pedang>, sekali <potong>. | ဖရဲသီး <ခုနစ်> လုံးကို <ဓား> တစ်ချက်တည်းနဲ့ <ဖြတ်> ပါတယ်။
   使:
     - use | pakai | သုံး
-    - A <person> asks the <clerk> for a pen to <use>. | <orang> meminjam pena <pegawai> untuk dia <pakai>. | <လူ> က <စာရေး> ဆီက ဘောပင် ငှား <သုံး> ပါတယ်။
+    - A <person> asks the <clerk> for a pen to <use>. | <Orang> meminjam pena <pegawai> untuk dia <pakai>. | <လူ> က <စာရေး> ဆီက ဘောပင် ငှား <သုံး> ပါတယ်။
 grammar:
   ni-tsuite:
     means: about a topic | tentang | အကြောင်း
@@ -407,7 +407,7 @@ passages:
           - 給料[きゅうりょう] の 日[ひ] に 取[と]り に 行[い]く
         evidence: 7
   passport-trip:
-    title: Min's trip to the embassy | Min ke kedutaan | မင်း သံရုံးသွားခြင်း
+    title: Min's trip to the embassy | Min ke kedutaan | မင်းဆန်း သံရုံးသွားခြင်း
     lines:
       - ¶ ビザ の 書類[しょるい] に 記入[きにゅう]して いる 時[とき]、 パスポート の 期限[きげん] が もうすぐ 切[き]れる こと に 気[き]がついた。: Filling in my visa papers, I noticed my passport would soon expire. | Saat mengisi dokumen visa, saya sadar paspor hampir habis masa berlakunya. | ဗီဇာစာရွက် ဖြည့်ရင်း နိုင်ငံကူးလက်မှတ် သက်တမ်းကုန်တော့မှာကို သတိထားမိပါတယ်။
       - 大使館[たいしかん] は 東京都[とうきょうと] に ある ので、 仕事[しごと] を 休[やす]まない と いけない。: The embassy is in Tokyo, so I have to take time off. | Kedutaan ada di Tokyo, jadi saya harus libur kerja. | သံရုံးက တိုကျိုမှာမို့ အလုပ်နားမှ ဖြစ်ပါမယ်။
@@ -415,7 +415,7 @@ passages:
       - 行[い]く の に 三時間[さんじかん] かかった が、 手続[てつづ]き は 三十分[さんじゅっぷん] で 済[す]んだ。: Getting there took three hours, but the procedure took thirty minutes. | Perjalanannya tiga jam, tetapi urusannya selesai dalam tiga puluh menit. | သွားဖို့ သုံးနာရီ ကြာပေမဲ့ ကိစ္စက မိနစ်သုံးဆယ်နဲ့ ပြီးပါတယ်။
       - 窓口[まどぐち] の 人[ひと] は 母[はは] と 同[おな]じ 村[むら] の 人[ひと] で、 びっくりした。: To my surprise, the clerk was from my mother's village. | Saya kaget, petugas loketnya sedesa dengan Ibu. | ကောင်တာကလူက အမေနဲ့ တစ်ရွာတည်းသား ဖြစ်နေလို့ အံ့ဩသွားပါတယ်။
     questions:
-      - ask: Why did Min go to the embassy? | Mengapa Min ke kedutaan? | မင်း ဘာလို့ သံရုံး သွားတာလဲ။
+      - ask: Why did Min go to the embassy? | Mengapa Min ke kedutaan? | မင်းဆန်း ဘာလို့ သံရုံး သွားတာလဲ။
         right: パスポート が もうすぐ 切[き]れる から
         wrong:
           - ビザ の 書類[しょるい] を なくした から

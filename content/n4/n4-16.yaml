@@ -110,7 +110,7 @@ kanji:
     - Draw a <slash> above your <eye> in the mirror to point at <oneself>. | Di cermin, coret <garis miring> di atas <mata> untuk menandai <diri sendiri>. | မှန်ထဲက <မျက်စိ> အပေါ်မှာ <မျဉ်းစောင်း> ခြစ်ပြီး ဒါ <မိမိ> ပဲလို့ မှတ်ပါ။
   思:
     - think | pikir | တွေး
-    - With the <rice field> of home on your <heart>, you sit and <think>. | <sawah> di kampung melekat di <hati>, itulah yang selalu kamu <pikir>. | ရွာက <လယ်> ကို <နှလုံး> ထဲ ထည့်ပြီး ထိုင် <တွေး> နေပါတယ်။
+    - With the <rice field> of home on your <heart>, you sit and <think>. | <Sawah> di kampung melekat di <hati>, itulah yang selalu kamu <pikir>. | ရွာက <လယ်> ကို <နှလုံး> ထဲ ထည့်ပြီး ထိုင် <တွေး> နေပါတယ်။
   赤:
     - red | merah | အနီ
     - Dig the <soil> with a <knife> and out come <eight> chillies, all <red>. | Gali <tanah> dengan <pisau>, muncul <delapan> bawang <merah>. | <မြေ> ကို <ဓားမြှောင်> နဲ့ တူးတော့ ကြက်သွန် <ရှစ်> လုံး ထွက်လာတာ အားလုံး <အနီ> ပါ။
@@ -119,10 +119,10 @@ kanji:
     - Seen from above, two crossing paths cut a <rice field> into four. | Dari atas, dua pematang bersilang membagi empat sebuah <sawah>. | ကန်သင်းနှစ်ခု ဖြတ်ပြီး လေးကွက် ဖြစ်နေတဲ့ <လယ်> ပါ။
   死:
     - die | mati | သေ
-    - A <skeleton> holds an empty <spoon> to warn you, eat or <die>. | <kerangka> memegang <sendok> kosong dan berpesan, makan atau <mati>. | <အရိုးစု> က <ဇွန်း> အလွတ် ကိုင်ပြီး မစားရင် <သေ> မယ်လို့ သတိပေးပါတယ်။
+    - A <skeleton> holds an empty <spoon> to warn you, eat or <die>. | <Kerangka> memegang <sendok> kosong dan berpesan, makan atau <mati>. | <အရိုးစု> က <ဇွန်း> အလွတ် ကိုင်ပြီး မစားရင် <သေ> မယ်လို့ သတိပေးပါတယ်။
   説:
     - explain | jelaskan | ရှင်းပြ
-    - Your <elder brother> comes home with <feelers> and needs many <words> to <explain>. | <abang> pulang dengan <sungut> di kepala; perlu banyak <kata> untuk dia <jelaskan>. | <အစ်ကို> က <ဦးမှင်> ပေါက်လာလို့ <စကား> အများကြီးနဲ့ <ရှင်းပြ> ရပါတယ်။
+    - Your <elder brother> comes home with <feelers> and needs many <words> to <explain>. | <Abang> pulang dengan <sungut> di kepala; perlu banyak <kata> untuk dia <jelaskan>. | <အစ်ကို> က <ဦးမှင်> ပေါက်လာလို့ <စကား> အများကြီးနဲ့ <ရှင်းပြ> ရပါတယ်။
   銀:
     - silver | perak | ငွေ
     - The runner-up gives the <gold> a long <stare> and takes the <silver>. | Juara dua melempar <tatapan> ke medali <emas>, lalu menerima <perak>. | ဒုတိယရသူက <ရွှေ> ကို <စိုက်ကြည့်> ပြီး <ငွေ> တံဆိပ် ယူရပါတယ်။
@@ -131,7 +131,7 @@ kanji:
     - Something <big> with a <dot> on its ear jumps on you. It is the <dog>. | Yang <besar> dengan <titik> di telinga itu <anjing>. | ကောင် <ကြီး> တစ်ကောင် နားရွက်မှာ <အစက်> ပါတာ <ခွေး> ပါ။
   強:
     - strong | kuat | သန်မာ
-    - An <insect> in a <triangle> hat draws a <bow>. It must be <strong>. | <serangga> bertopi <segitiga> menarik <busur>. Sungguh <kuat>. | <တြိဂံ> ဦးထုပ်နဲ့ <ပိုးကောင်> က <လေး> ကို ဆွဲနိုင်အောင် <သန်မာ> ပါတယ်။
+    - An <insect> in a <triangle> hat draws a <bow>. It must be <strong>. | <Serangga> bertopi <segitiga> menarik <busur>. Sungguh <kuat>. | <တြိဂံ> ဦးထုပ်နဲ့ <ပိုးကောင်> က <လေး> ကို ဆွဲနိုင်အောင် <သန်မာ> ပါတယ်။
 grammar:
   causative-make:
     means: make someone do | menyuruh melakukan | လုပ်ခိုင်းတယ်

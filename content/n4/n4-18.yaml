@@ -116,10 +116,10 @@ kanji:
     - The whole <clan> pounds old <thread> into <paper>. | Seluruh <marga> menumbuk <benang> bekas menjadi <kertas>. | <မျိုးနွယ်> တစ်ခုလုံး <ချည်> ဟောင်းကို ထောင်းပြီး <စက္ကူ> လုပ်ကြပါတယ်။
   短:
     - short | pendek | တို
-    - An <arrow> the length of a <bean> is far too <short>. | <panah> sepanjang <kacang> jelas terlalu <pendek>. | <ပဲ> တောင့်လောက်ပဲ ရှိတဲ့ <မြား> က သိပ် <တို> ပါတယ်။
+    - An <arrow> the length of a <bean> is far too <short>. | <Panah> sepanjang <kacang> jelas terlalu <pendek>. | <ပဲ> တောင့်လောက်ပဲ ရှိတဲ့ <မြား> က သိပ် <တို> ပါတယ်။
   歩:
     - walk | berjalan | လျှောက်
-    - <stop> only a <few> times, and you can <walk> all day. | Cukup <berhenti> <sedikit> saja, kamu bisa <berjalan> seharian. | <ရပ်> တာ <နည်း> ရင် ခရီးဝေးဝေး <လျှောက်> နိုင်ပါတယ်။
+    - <Stop> only a <few> times, and you can <walk> all day. | Cukup <berhenti> <sedikit> saja, kamu bisa <berjalan> seharian. | <ရပ်> တာ <နည်း> ရင် ခရီးဝေးဝေး <လျှောက်> နိုင်ပါတယ်။
   私:
     - I; private | saya; pribadi | ကျွန်ုပ်; ကိုယ်ပိုင်
     - Fence a <rice stalk> inside a <triangle>, and the crop is <private>. | Pagari <padi> dengan <segitiga>, maka panennya milik <pribadi>. | <စပါးပင်> ကို <တြိဂံ> ခြံခတ်လိုက်ရင် <ကိုယ်ပိုင်> ဖြစ်ပါပြီ။
@@ -128,7 +128,7 @@ kanji:
     - Standing up on <two> <legs> was our <origin>. | Berdiri dengan <dua> <tungkai> adalah <asal> manusia. | <ခြေတံ> <နှစ်> ချောင်းနဲ့ ရပ်နိုင်တာ လူသားရဲ့ <မူလ> ပါ။
   問:
     - question | pertanyaan | မေးခွန်း
-    - A <mouth> at the <gate> calls out a <question> to every visitor. | <mulut> di <gerbang> melontarkan <pertanyaan> kepada tiap tamu. | <ဂိတ်တံခါး> က <ပါးစပ်> တစ်ပေါက်က လာသူတိုင်းကို <မေးခွန်း> ထုတ်ပါတယ်။
+    - A <mouth> at the <gate> calls out a <question> to every visitor. | <Mulut> di <gerbang> melontarkan <pertanyaan> kepada tiap tamu. | <ဂိတ်တံခါး> က <ပါးစပ်> တစ်ပေါက်က လာသူတိုင်းကို <မေးခွန်း> ထုတ်ပါတယ်။
   悪:
     - bad | buruk | ဆိုး
     - With all of <Asia> piled on your <heart>, you would feel <bad>. | Kalau seluruh <Asia> menindih <hati>, rasanya pasti <buruk>. | <အာရှ> တစ်တိုက်လုံး <နှလုံး> ပေါ် ဖိထားရင် အခြေအနေ <ဆိုး> ပါပြီ။

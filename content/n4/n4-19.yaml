@@ -107,25 +107,25 @@ words:
 kanji:
   験:
     - test | uji | စမ်းသပ်
-    - A <horse> is led into a <tent>, where a <person> opens its <mouth> to <test> its teeth. | <kuda> dibawa ke <tenda>, lalu <orang> membuka <mulut> kuda itu untuk <uji> gigi. | <မြင်း> ကို <ရွက်ဖျင်တဲ> ထဲ ခေါ်ပြီး <လူ> က <ပါးစပ်> ဖြဲလို့ <စမ်းသပ်> ပါတယ်။
+    - A <horse> is led into a <tent>, where a <person> opens its <mouth> to <test> its teeth. | <Kuda> dibawa ke <tenda>, lalu <orang> membuka <mulut> kuda itu untuk <uji> gigi. | <မြင်း> ကို <ရွက်ဖျင်တဲ> ထဲ ခေါ်ပြီး <လူ> က <ပါးစပ်> ဖြဲလို့ <စမ်းသပ်> ပါတယ်။
   集:
     - gather | berkumpul | စု
     - One <small bird> sings on a <tree>, and the rest <gather>. | Seekor <burung kecil> bernyanyi di <pohon>, yang lain pun <berkumpul>. | <ငှက်ကလေး> တွေ <သစ်ပင်> ပေါ်မှာ လာ <စု> ကြပါတယ်။
   早:
     - early | awal | စော
-    - The <sun> is up and you have done <ten> jobs already, so you rose <early>. | <matahari> baru terbit, <sepuluh> tugas sudah beres karena kamu bangun <awal>. | <နေ> ထွက်ချိန်မှာ အလုပ် <တစ်ဆယ်> ပြီးနေတာ အိပ်ရာထ <စော> လို့ပါ။
+    - The <sun> is up and you have done <ten> jobs already, so you rose <early>. | <Matahari> baru terbit, <sepuluh> tugas sudah beres karena kamu bangun <awal>. | <နေ> ထွက်ချိန်မှာ အလုပ် <တစ်ဆယ်> ပြီးနေတာ အိပ်ရာထ <စော> လို့ပါ။
   野:
     - open field | padang | ကွင်းပြင်
     - Where the <village> stands, there was <beforehand> only an <open field>. | Tempat <desa> itu berdiri <sebelumnya> hanyalah <padang>. | <ရွာ> တည်ဖို့ <ကြိုတင်> ရှင်းထားတဲ့ <ကွင်းပြင်> ပါ။
   声:
     - voice | suara | အသံ
-    - A <warrior> pokes a <lying body> with a <rod>, and out comes a sleepy <voice>. | <kesatria> menyodok <tubuh berbaring> dengan <tongkat>, keluarlah <suara> mengantuk. | <သူရဲကောင်း> က <လဲနေတဲ့ကိုယ်> ကို <တုတ်> နဲ့ တို့လိုက်တော့ <အသံ> ထွက်လာပါတယ်။
+    - A <warrior> pokes a <lying body> with a <rod>, and out comes a sleepy <voice>. | <Kesatria> menyodok <tubuh berbaring> dengan <tongkat>, keluarlah <suara> mengantuk. | <သူရဲကောင်း> က <လဲနေတဲ့ကိုယ်> ကို <တုတ်> နဲ့ တို့လိုက်တော့ <အသံ> ထွက်လာပါတယ်။
   有:
     - have | punya | ရှိ
     - Cup your <left hand> over the <moon>, and it is yours to <have>. | Tangkupkan <tangan kiri> di atas <bulan>, kini kamu yang <punya>. | <ဘယ်လက်> နဲ့ <လ> ကို အုပ်လိုက်ရင် ကိုယ့်လက်ထဲမှာ <ရှိ> ပါပြီ။
   洗:
     - wash | cuci | ဆေး
-    - <water> comes <ahead> of dinner, because first you <wash>. | Sebelum makan, ambil <air> <duluan> untuk <cuci> tangan. | ထမင်းမစားခင် <ရေ> နဲ့ <အရင်> လက် <ဆေး> ပါ။
+    - <Water> comes <ahead> of dinner, because first you <wash>. | Sebelum makan, ambil <air> <duluan> untuk <cuci> tangan. | ထမင်းမစားခင် <ရေ> နဲ့ <အရင်> လက် <ဆေး> ပါ။
   曜:
     - day of the week | nama hari | နေ့နာမည်
     - At each new <sun>, a <small bird> counts on the <fingers> of both wings to find the <day of the week>. | Tiap <matahari> terbit, <burung kecil> menghitung dengan <jari> kedua sayapnya untuk tahu <nama hari>. | <နေ> ထွက်တိုင်း <ငှက်ကလေး> က <လက်ချောင်း> ချိုးပြီး <နေ့နာမည်> ကို တွက်ပါတယ်။
@@ -388,13 +388,13 @@ passages:
       - 四月[しがつ] から 働[はたら]ける と 申[もう]しました が、 今[いま] の 工場[こうじょう] に 六月[ろくがつ] の 最後[さいご] の 日[ひ] まで 勤[つと]める 約束[やくそく] です。: I said I could start in April, but I have promised to stay at my factory until the last day of June. | Saya berkata bisa mulai April, tetapi saya berjanji bekerja di pabrik sekarang sampai hari terakhir Juni. | ဧပြီက စနိုင်တယ်လို့ ပြောခဲ့ပေမဲ့ လက်ရှိစက်ရုံမှာ ဇွန်လကုန်အထိ လုပ်ဖို့ ကတိပေးထားပါတယ်။
       - その 次[つぎ] の 日[ひ] から でも よろしい でしょう か。: Would it be acceptable to start the day after that? | Bolehkah kiranya mulai sehari sesudahnya? | အဲဒီနောက်တစ်နေ့က စရင် အဆင်ပြေပါမလား။
     questions:
-      - ask: When can Min really start? | Kapan Min sebenarnya bisa mulai? | မင်း တကယ် ဘယ်တော့ စနိုင်မလဲ။
+      - ask: When can Min really start? | Kapan Min sebenarnya bisa mulai? | မင်းဆန်း တကယ် ဘယ်တော့ စနိုင်မလဲ။
         right: 七月[しちがつ]
         wrong:
           - 四月[しがつ]
           - 六月[ろくがつ]
         evidence: 5
-      - ask: What amazed Min? | Apa yang membuat Min kagum? | မင်း ဘာကို အံ့ဩခဲ့သလဲ။
+      - ask: What amazed Min? | Apa yang membuat Min kagum? | မင်းဆန်း ဘာကို အံ့ဩခဲ့သလဲ။
         right: 包丁[ほうちょう] の 使[つか]い方[かた]
         wrong:
           - 台所[だいどころ] の 広[ひろ]さ
@@ -439,13 +439,13 @@ dialogues:
       - (woman) では、 今[いま] 作[つく]って いただけません か。 一[ひと]つ で 構[かま]いません よ。: Then could you make some now? Just one will do. | Kalau begitu, bisa buatkan sekarang? Satu saja tidak apa-apa. | ဒါဆို အခု လုပ်ပြလို့ ရမလား။ တစ်ခုတည်းနဲ့ ရပါတယ်။
       - (min) 一[ひと]つ だけ 作[つく]る の は 初[はじ]めて な ので、 緊張[きんちょう]します。: I've never made just one, so I'm nervous. | Baru kali ini membuat satu saja, jadi saya gugup. | တစ်ခုတည်း လုပ်တာ ပထမဆုံးမို့ စိတ်လှုပ်ရှားပါတယ်။
     questions:
-      - ask: Why does Min want the job? | Mengapa Min menginginkan pekerjaan itu? | မင်း ဘာလို့ ဒီအလုပ်ကို လိုချင်တာလဲ။
+      - ask: Why does Min want the job? | Mengapa Min menginginkan pekerjaan itu? | မင်းဆန်း ဘာလို့ ဒီအလုပ်ကို လိုချင်တာလဲ။
         right: 店[みせ] を 持[も]ちたい から
         wrong:
           - 工場[こうじょう] が 遠[とお]い から
           - 時給[じきゅう] が 高[たか]い から
         evidence: 4
-      - ask: What will Min do next? | Apa yang akan dilakukan Min sesudah ini? | မင်း နောက် ဘာလုပ်မလဲ။
+      - ask: What will Min do next? | Apa yang akan dilakukan Min sesudah ini? | မင်းဆန်း နောက် ဘာလုပ်မလဲ။
         right: 卵焼[たまごや]き を 作[つく]る
         wrong:
           - 履歴書[りれきしょ] を 書[か]く

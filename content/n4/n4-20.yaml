@@ -116,7 +116,7 @@ kanji:
     - With <spread feet> on the starting blocks, the runner's <two> <legs> are ready to <set off>. | Dengan <kaki mengangkang> di garis start, <dua> <tungkai> pelari siap <berangkat>. | တာထွက်မျဉ်းမှာ <ခြေကား> ပြီး <ခြေတံ> <နှစ်> ချောင်းနဲ့ <ထွက်ခွာ> ပါတယ်။
   代:
     - substitute | pengganti | အစား
-    - A <person> tired of guarding the field puts a hat on a <stake> as his <substitute>. | <orang> yang lelah menjaga ladang memasang topi pada <pasak> sebagai <pengganti>. | ယာစောင့်တဲ့ <လူ> က <ငုတ်> ကို ဦးထုပ်ဆောင်းပေးပြီး သူ့ <အစား> ထားခဲ့ပါတယ်။
+    - A <person> tired of guarding the field puts a hat on a <stake> as his <substitute>. | <Orang> yang lelah menjaga ladang memasang topi pada <pasak> sebagai <pengganti>. | ယာစောင့်တဲ့ <လူ> က <ငုတ်> ကို ဦးထုပ်ဆောင်းပေးပြီး သူ့ <အစား> ထားခဲ့ပါတယ်။
   産:
     - give birth; produce | melahirkan; menghasilkan | မွေးဖွား; ထုတ်လုပ်
     - Wild goats <stand> on a <cliff>, and even there they bring new <life> and <give birth>. | Kambing liar <berdiri> di <tebing>, memberi <hidup> baru saat <melahirkan>. | တောင်ဆိတ်က <ချောက်ကမ်းပါး> ပေါ် <မတ်တတ်ရပ်> ရင်း <အသက်> သစ်ကို <မွေးဖွား> ပါတယ်။

@@ -390,7 +390,7 @@ dialogues:
           - 英語[えいご] の 先生[せんせい]
           - 日本語[にほんご] の 先生[せんせい]
         evidence: 2
-      - ask: What does Min read every day? | Apa yang dibaca Min setiap hari? | မင်း နေ့တိုင်း ဘာဖတ်သလဲ။
+      - ask: What does Min read every day? | Apa yang dibaca Min setiap hari? | မင်းဆန်း နေ့တိုင်း ဘာဖတ်သလဲ။
         right: サッカー の 本[ほん]
         wrong:
           - 漢字[かんじ] の 本[ほん]

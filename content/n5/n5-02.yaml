@@ -340,7 +340,7 @@ passages:
       - 人[ひと] が いません。 今日[きょう] は 休[やす]み です！: Nobody is there. Today is a day off! | Tidak ada orang. Hari ini libur! | လူ မရှိပါဘူး။ ဒီနေ့ ပိတ်ရက်ပါ။
       - うち に 帰[かえ]りました。 それから、 昼[ひる] まで 寝[ね]ました。: I went home. After that, I slept until midday. | Saya pulang. Setelah itu, saya tidur sampai siang. | အိမ်ပြန်ခဲ့ပါတယ်။ အဲဒီနောက် နေ့လယ်အထိ အိပ်ခဲ့ပါတယ်။
     questions:
-      - ask: What time did Min get up today? | Pukul berapa Min bangun hari ini? | မင်း ဒီနေ့ ဘယ်အချိန် ထခဲ့သလဲ။
+      - ask: What time did Min get up today? | Pukul berapa Min bangun hari ini? | မင်းဆန်း ဒီနေ့ ဘယ်အချိန် ထခဲ့သလဲ။
         right: 六時[ろくじ] 半[はん]
         wrong:
           - 五時[ごじ] 半[はん]

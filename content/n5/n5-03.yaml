@@ -396,7 +396,7 @@ dialogues:
       - (emma) そう です か。 山[やま] では いつも 六[ろく] 時間[じかん] 歩[ある]きます。: Isn't it? In the mountains I always walk for six hours. | Masa? Di gunung saya selalu berjalan enam jam. | ဟုတ်လား။ တောင်ပေါ်မှာဆို အမြဲ ခြောက်နာရီကြာ လျှောက်တာ။
       - (min) あ、 バス が 来[き]ました。 わたし は あれ に 乗[の]ります。 おやすみなさい！: Oh, here's the bus. I'm getting on that. Good night! | Oh, busnya datang. Saya naik itu saja. Selamat malam! | အော်၊ ဘတ်စ်ကား လာပြီ။ ကျွန်တော် ဟိုဟာ စီးမယ်။ ကောင်းသောညပါ။
     questions:
-      - ask: How does Min go home in the end? | Akhirnya Min pulang dengan cara apa? | နောက်ဆုံး မင်း ဘယ်လို ပြန်သလဲ။
+      - ask: How does Min go home in the end? | Akhirnya Min pulang dengan cara apa? | နောက်ဆုံး မင်းဆန်း ဘယ်လို ပြန်သလဲ။
         right: バス に 乗[の]ります。
         wrong:
           - 電車[でんしゃ] に 乗[の]ります。

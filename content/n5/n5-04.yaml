@@ -396,7 +396,7 @@ dialogues:
       - (min) 全部[ぜんぶ] です か。 小野[おの] さん の 物[もの] は？: All of it? What about your own things? | Semuanya? Barang untuk Ibu sendiri? | အားလုံးလား။ အိုနိုဆန်းအတွက် ပစ္စည်းကရော။
       - (ono) この 小[ちい]さい 白[しろ]い 袋[ふくろ] です。 パン を 一[ひと]つ だけ 買[か]いました。: This little white bag. I bought just one roll. | Kantong putih kecil ini. Saya hanya membeli satu roti. | ဒီအိတ်ဖြူလေးပေါ့။ ပေါင်မုန့် တစ်ခုပဲ ဝယ်ခဲ့တယ်။
     questions:
-      - ask: What is in the bag that Min carries? | Apa isi kantong yang dibawa Min? | မင်း သယ်တဲ့ အိတ်ထဲမှာ ဘာပါသလဲ။
+      - ask: What is in the bag that Min carries? | Apa isi kantong yang dibawa Min? | မင်းဆန်း သယ်တဲ့ အိတ်ထဲမှာ ဘာပါသလဲ။
         right: 魚[さかな] や にく
         wrong:
           - 野菜[やさい] や 果物[くだもの]

@@ -396,7 +396,7 @@ dialogues:
           - A neighbour's dog | Anjing tetangga | အိမ်နီးချင်းရဲ့ ခွေး
           - A man on a bicycle | Pria bersepeda | စက်ဘီးစီးလာတဲ့ လူ
         evidence: 6
-      - ask: Where was Min when Ani called? | Di mana Min saat Ani menelepon? | အာနီ ဖုန်းဆက်တုန်းက မင်း ဘယ်မှာ ရှိသလဲ။
+      - ask: Where was Min when Ani called? | Di mana Min saat Ani menelepon? | အာနီ ဖုန်းဆက်တုန်းက မင်းဆန်း ဘယ်မှာ ရှိသလဲ။
         right: 台所[だいどころ]
         wrong:
           - お風呂[ふろ]

@@ -334,7 +334,7 @@ passages:
           - 九百円[きゅうひゃくえん]
         evidence: 2
   white-powder:
-    title: Min cooks for his friends | Min memasak untuk teman | မင်း သူငယ်ချင်းတွေကို ချက်ကျွေးတယ်
+    title: Min cooks for his friends | Min memasak untuk teman | မင်းဆန်း သူငယ်ချင်းတွေကို ချက်ကျွေးတယ်
     lines:
       - ¶ わたし は 料理[りょうり] が 大好[だいす]き です。 日本[にほん] で レストラン を 作[つく]りたい です。: I love cooking. I want to open a restaurant in Japan. | Saya sangat suka memasak. Saya ingin membuka restoran di Jepang. | ကျွန်တော် ဟင်းချက်တာ အရမ်းကြိုက်ပါတယ်။ ဂျပန်မှာ စားသောက်ဆိုင် ဖွင့်ချင်ပါတယ်။
       - ¶ 昨日[きのう]、 友達[ともだち] が 二人[ふたり] 来[き]ました。: Yesterday two friends came over. | Kemarin dua teman datang. | မနေ့က သူငယ်ချင်း နှစ်ယောက် လာပါတယ်။
@@ -349,7 +349,7 @@ passages:
           - The curry was salty. | Karinya asin. | ဟင်းက ငန်နေလို့။
           - The curry was spicy. | Karinya pedas. | ဟင်းက စပ်နေလို့။
         evidence: 4
-      - ask: What will Min start doing today? | Apa yang mulai dilakukan Min hari ini? | မင်း ဒီနေ့ကစပြီး ဘာလုပ်မလဲ။
+      - ask: What will Min start doing today? | Apa yang mulai dilakukan Min hari ini? | မင်းဆန်း ဒီနေ့ကစပြီး ဘာလုပ်မလဲ။
         right: 漢字[かんじ] を 勉強[べんきょう]します。
         wrong:
           - レストラン で 働[はたら]きます。

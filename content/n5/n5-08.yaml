@@ -347,7 +347,7 @@ passages:
       - かばん は 二[ふた]つ です。 あかい の は とても 重[おも]い です から、 タクシー で うち へ どうぞ。: She has two bags. The red one is very heavy, so please take a taxi to my place. | Tasnya dua. Yang merah sangat berat, jadi silakan naik taksi ke rumah saya. | အိတ်က နှစ်လုံးပါ။ အနီဟာက အရမ်း လေးလို့ အိမ်ကို တက္ကစီနဲ့ လာပါ။
       - ¶ エマ: Emma | Emma | အမ်မာ
     questions:
-      - ask: Who should Min look for? | Orang seperti apa yang harus dicari Min? | မင်း ဘယ်လိုလူကို ရှာရမလဲ။
+      - ask: Who should Min look for? | Orang seperti apa yang harus dicari Min? | မင်းဆန်း ဘယ်လိုလူကို ရှာရမလဲ။
         right: A short woman with short hair | Wanita pendek berambut pendek | အရပ်ပု၊ ဆံပင်တိုတဲ့ အမျိုးသမီး
         wrong:
           - A tall woman with long hair | Wanita tinggi berambut panjang | အရပ်ရှည်၊ ဆံပင်ရှည်တဲ့ အမျိုးသမီး

@@ -328,14 +328,14 @@ passages:
           - 暖[あたた]かく なります。
         evidence: 4
   min-seasons:
-    title: Min's favourite season | Musim kesukaan Min | မင်း အကြိုက်ဆုံး ရာသီ
+    title: Min's favourite season | Musim kesukaan Min | မင်းဆန်း အကြိုက်ဆုံး ရာသီ
     lines:
       - ¶ マンダレー は 四月[しがつ] が 一番[いちばん] 暑[あつ]い です。 四十度[よんじゅうど] に なります。: Mandalay is hottest in April. It reaches 40 degrees. | Mandalay paling panas bulan April, sampai 40 derajat. | မန္တလေးက ဧပြီမှာ အပူဆုံးပါ။ ၄၀ ဒီဂရီ ရောက်ပါတယ်။
       - 日本[にほん] の 四月[しがつ] は 春[はる] で、 桜[さくら] が 咲[さ]きます。: April in Japan is spring, and the cherries bloom. | April di Jepang musim semi, dan sakura mekar. | ဂျပန်ရဲ့ ဧပြီက နွေဦးဖြစ်ပြီး ချယ်ရီ ပွင့်ပါတယ်။
       - でも、 わたし は 秋[あき] の ほう が 好[す]き です。 サッカー に いい 季節[きせつ] です から。: But I prefer autumn, as it's a good season for football. | Tetapi saya lebih suka musim gugur karena cocok untuk sepak bola. | ဒါပေမဲ့ ဘောလုံးကန်လို့ ကောင်းတဲ့ ဆောင်းဦးကို ပိုကြိုက်ပါတယ်။
       - 来年[らいねん] の 冬[ふゆ] は 北海道[ほっかいどう] で 雪[ゆき] を 見[み]たい です。: Next winter I want to see snow in Hokkaido. | Musim dingin tahun depan saya ingin melihat salju di Hokkaido. | နောက်နှစ် ဆောင်းမှာ ဟော့ကိုင်းဒိုးမှာ နှင်း ကြည့်ချင်ပါတယ်။
     questions:
-      - ask: Which season does Min prefer? | Musim apa yang lebih disukai Min? | မင်း ဘယ်ရာသီ ပိုကြိုက်သလဲ။
+      - ask: Which season does Min prefer? | Musim apa yang lebih disukai Min? | မင်းဆန်း ဘယ်ရာသီ ပိုကြိုက်သလဲ။
         right: 秋[あき]
         wrong:
           - 春[はる]

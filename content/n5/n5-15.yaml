@@ -188,7 +188,7 @@ grammar:
     mistake:
       wrong: 趣味[しゅみ] は 本[ほん] を 読[よ]みます。
       right: 趣味[しゅみ] は 本[ほん] を 読[よ]む こと です。
-      why: A hobby is a thing, so add こと です. | Hobi adalah benda, jadi tambahkan こと です. | ဝါသနာက နာမ်မို့ こと です ထည့်ပါ။
+      why: A hobby is a thing, so add こと です. | Hobi disebut dengan kata benda, jadi tambahkan こと です. | ဝါသနာက နာမ်မို့ こと です ထည့်ပါ။
     neighbour:
       趣味[しゅみ] は 音楽[おんがく] です: A noun needs no こと. | Kata benda tidak perlu こと. | နာမ်မှာ こと မလိုပါဘူး။
     examples:
@@ -277,7 +277,7 @@ grammar:
   nagara:
     means: while doing | sambil | …ရင်း
     formation: ます → ながら | ます → ながら | ます → ながら
-    explain: One person does two things at once. The main action comes last. | Satu orang melakukan dua hal sekaligus. Kegiatan utamanya di akhir. | လူတစ်ယောက်တည်း နှစ်ခု တပြိုင်နက် လုပ်တာပါ။ အဓိကအလုပ်က နောက်မှာပါ။
+    explain: One person does two things at once. The main action comes last. | Satu orang melakukan dua hal sekaligus. Kegiatan utamanya di akhir. | လူတစ်ယောက်တည်း နှစ်ခု တစ်ပြိုင်နက် လုပ်တာပါ။ အဓိကအလုပ်က နောက်မှာပါ။
     mistake:
       wrong: 歩[ある]く ながら 話[はな]します。
       right: 歩[ある]きながら 話[はな]します。

@@ -42,7 +42,7 @@ words:
     - green | hijau | အစိမ်းရောင်
     - 日本[にほん] の おちゃ は きれい な 緑[みどり] です。: Japanese tea is a lovely green. | Teh Jepang berwarna hijau indah. | ဂျပန်လက်ဖက်က အစိမ်းရောင် လှလှပါ။
   ぜひ:
-    - by all means | sungguh-sungguh (ajakan) | ဆက်ဆက်
+    - by all means | pasti; sempatkanlah (ajakan) | ဆက်ဆက်
     - ぜひ うち に 遊[あそ]び に 来[き]て ください。: Do come and visit. | Sempatkanlah main ke rumah. | အိမ်ကို ဆက်ဆက် လာလည်ပါ။
   お土産:
     - souvenir | oleh-oleh | ခရီးပြန်လက်ဆောင်

@@ -258,7 +258,7 @@ passages:
       - ケン も 来[く]る けど、 アルバイト が ある から 遅[おく]れる よ。: Ken's coming too, but he'll be late because of his job. | Ken juga datang, tapi telat karena kerja. | ကဲန်လည်း လာပေမဲ့ အလုပ်ရှိလို့ နောက်ကျမယ်။
       - 何[なに] も 買[か]わないで 来[き]て ね。: Don't buy anything, just come. | Datang saja tanpa membeli apa-apa. | ဘာမှ မဝယ်ဘဲ လာခဲ့နော်။
     questions:
-      - ask: What will Min cook? | Min memasak apa? | မင်း ဘာချက်မလဲ။
+      - ask: What will Min cook? | Min memasak apa? | မင်းဆန်း ဘာချက်မလဲ။
         right: 魚[さかな]
         wrong:
           - 卵焼[たまごや]き
