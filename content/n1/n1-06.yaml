@@ -532,7 +532,7 @@ grammar:
           明日[あした] お 会[あ]い しましょう: An invitation cannot follow と きたら.
       - spot:
           今年[ことし] の 梅雨[つゆ] と <きたら>、じめじめ して たまらない。: This year's rainy season is unbearably damp.
-        error: くれば
+        error: きても
         why: The complaining topic marker is fixed as と きたら.
       - order:
           <隣[となり] の / 犬[いぬ] / と / きたら>、朝[あさ] 四時[よじ] から ほえる んだ。: That dog next door starts barking at four in the morning.

@@ -302,6 +302,7 @@ grammar:
       - type:
           計画[けいかく] を <進[すす]める> 上[うえ] で、 費用[ひよう] が 問題[もんだい] に なる。: Cost will be a problem in carrying the plan forward.
         from: 進[すす]めます
+        also: すすめていく
         why: “In doing” takes the dictionary form.
   ni-kakete-wa:
     means: when it comes to (a skill) | dalam hal (keahlian) | နဲ့ ပတ်သက်ရင်တော့ (ကျွမ်းကျင်မှု)

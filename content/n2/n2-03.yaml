@@ -394,6 +394,7 @@ grammar:
       - type:
           少[すこ]し でも 皆[みな]さん の 力[ちから] に <なれれば> 幸[さいわ]い です。: I would be glad if I could be of even a little help to you all.
         from: なれる
+        also: なれたら なれましたら
         why: The ば-form of なれる is なれれば.
       - order:
           <ご / 検討[けんとう] / いただければ / 幸[さいわ]い です>。: I would be grateful if you would consider it.

@@ -238,7 +238,7 @@ grammar:
       - type:
           毎日[まいにち] <練習[れんしゅう]した> だけ あって、 見事[みごと] な スピーチ だった。: As you would expect after she practised daily, it was a splendid speech.
         from: 練習[れんしゅう]する
-        also: れんしゅうしていた
+        also: れんしゅうしていた れんしゅうしている
         why: The practice came first, so use the plain past.
   wa-tomokaku:
     means: leaving aside | terlepas dari | ကို ထားပါဦး

@@ -362,6 +362,7 @@ grammar:
       - type:
           私[わたし] は 事実[じじつ] を <述[の]べた> に すぎない。: I merely stated the facts.
         from: 述[の]べる
+        also: のべている
         why: The statement has been made, so use the plain past.
 passages:
   small-leaks:

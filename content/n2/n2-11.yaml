@@ -310,6 +310,7 @@ grammar:
       - type:
           わざと では <なかった> に して も、 弁償[べんしょう] は 必要[ひつよう] だ。: Even if it was not on purpose, you have to pay for it.
         from: ありませんでした
+        also: ない
         why: Use the plain past before に して も.
       - spot:
           断[ことわ]る <に> して も、 もっと いい 言[い]い方[かた] が ある。: Even if you refuse, there are better ways to put it.

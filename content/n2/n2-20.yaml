@@ -345,6 +345,7 @@ grammar:
       - type:
           規則[きそく] を <知[し]らなかった> に せよ、 違反[いはん] は 違反[いはん] だ。: Even if you did not know the rule, a breach is a breach.
         from: 知[し]りませんでした
+        also: しらない
         why: Use the plain past negative.
       - spot:
           電話[でんわ] に せよ メール <に> せよ、 番号[ばんごう] は 教[おし]えない。: Whether by phone or by email, I never give out the number.

@@ -356,9 +356,9 @@ grammar:
       - order:
           この 薬[くすり] は <八時間[はちじかん] / ごとに / 飲[の]んで / ください>。: Take this medicine every eight hours.
       - spot:
-          ごみ の 規則[きそく] は <地域[ちいき]> ごとに 違[ちが]う。: Rubbish rules differ from area to area.
-        error: 地域[ちいき] の
-        why: No の comes before ごとに.
+          ごみ の 規則[きそく] は 地域[ちいき] <ごとに> 違[ちが]う。: Rubbish rules differ from area to area.
+        error: ごとで
+        why: The pattern is fixed as ごとに, with に.
 passages:
   savings:
     title: Where did the money go? | Ke mana uangnya? | ပိုက်ဆံတွေ ဘယ်ရောက်သွားလဲ

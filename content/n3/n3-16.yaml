@@ -313,6 +313,7 @@ grammar:
       - type:
           この 本[ほん] を <訳[やく]す> には、半年[はんとし] かかる。: It takes six months to translate this book.
         from: 訳[やく]します
+        also: やくする
         why: Use the dictionary form before には.
       - order:
           <この / 問題[もんだい] を / 解[と]く / には>、基礎[きそ] が 大切[たいせつ] だ。: To solve this question, the basics matter.

@@ -281,6 +281,7 @@ grammar:
       - type:
           紅葉[こうよう] で、山[やま] が <燃[も]えて いる> か の よう だ。: With the autumn leaves, it is as if the hill were burning.
         from: 燃[も]える
+        also: もえる
         why: An ongoing state takes て いる before か の よう だ.
       - order:
           まるで <夢[ゆめ] を / 見[み]て いる / か の / よう だ>。: It is just as if I were dreaming.
