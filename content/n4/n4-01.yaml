@@ -301,7 +301,7 @@ grammar:
           狭[せま]いすぎます: Drop the い. | Buang い. | い ကို ဖြုတ်ပါ။
           狭[せま]くすぎます: No く is needed. | Tidak perlu く. | く မလိုပါဘူး။
       - choose:
-          お酒[さけ] を <飲[の]みすぎました>。: I drank too much. | Saya terlalu banyak minum sake. | အရက်သောက်တာ များသွားပါတယ်။
+          お酒[さけ] を <飲[の]みすぎました>。: I drank too much. | Saya terlalu banyak minum alkohol. | အရက်သောက်တာ များသွားပါတယ်။
         wrong:
           飲[の]むすぎました: Use the ます stem. | Pakai bentuk ます tanpa ます. | ます ဖြုတ်ထားတဲ့ ပုံကို သုံးပါ။
           飲[の]んですぎました: The て-form is not used here. | Bentuk て tidak dipakai di sini. | ဒီမှာ て ပုံစံ မသုံးပါဘူး။
@@ -408,7 +408,7 @@ passages:
       - ¶ 今日[きょう]、 やっと 引[ひ]っ越[こ]し が 終[お]わった。: The move was finally over today. | Hari ini akhirnya pindahan selesai. | ဒီနေ့ နောက်ဆုံးတော့ အိမ်ပြောင်းတာ ပြီးသွားပြီ။
       - 前[まえ] の 寮[りょう] は 安[やす]かった が、 壁[かべ] が 薄[うす]すぎて、 隣[となり] の 声[こえ] が よく 聞[き]こえた。: The dormitory was cheap, but the walls were so thin that I could hear next door. | Asrama dulu murah, tetapi dindingnya terlalu tipis sehingga suara tetangga terdengar jelas. | အရင်အဆောင်က ဈေးချိုပေမဲ့ နံရံပါးလွန်းလို့ ဘေးခန်းအသံ ကြားနေရတယ်။
       - 今度[こんど] の 部屋[へや] は 静[しず]か だ し、 会社[かいしゃ] にも 通[かよ]いやすい。: The new room is quiet and handy for work too. | Kamar baru ini tenang, ke kantor pun mudah. | အခုအခန်းက တိတ်လည်းတိတ်၊ ရုံးသွားရလည်း လွယ်တယ်။
-      - ¶ 午後[ごご]、 ミン さん と 荷物[にもつ] を 片付[かたづ]けた。: In the afternoon Min and I put my things away. | Sorenya saya membereskan barang bersama Min. | နေ့လယ်မှာ မင်းနဲ့အတူ ပစ္စည်းတွေ ရှင်းတယ်။
+      - ¶ 午後[ごご]、 ミン さん と 荷物[にもつ] を 片付[かたづ]けた。: In the afternoon Min and I put my things away. | Sorenya saya membereskan barang bersama Min. | နေ့လယ်မှာ မင်းဆန်းနဲ့အတူ ပစ္စည်းတွေ ရှင်းတယ်။
       - でも、 ガス は 明日[あした] から な ので、 料理[りょうり] が できなかった。: But the gas starts tomorrow, so we couldn't cook. | Namun gas baru menyala besok, jadi kami tidak bisa memasak. | ဒါပေမဲ့ ဂတ်စ်က မနက်ဖြန်မှ ရမှာမို့ မချက်နိုင်ခဲ့ဘူး။
       - 二人[ふたり] で ベランダ に 座[すわ]って、 おにぎり を 食[た]べた。: We sat on the balcony and ate rice balls. | Kami duduk di balkon dan makan onigiri. | နှစ်ယောက်သား ဝရန်တာမှာ ထိုင်ပြီး ထမင်းဆုပ် စားကြတယ်။
     questions:
@@ -460,7 +460,7 @@ dialogues:
       - (ono) ちょっと 開[あ]けます よ。 あら、 モチ！ ずっと 探[さが]して いた んです よ。: I'll just open it. Oh, Mochi! I've been looking for him all over. | Saya buka, ya. Lho, Mochi! Dari tadi saya cari. | ခဏ ဖွင့်ကြည့်မယ်နော်။ အို၊ မိုချီ။ တောက်လျှောက် ရှာနေတာ။
       - (min) ねこ でした か。 安心[あんしん]しました。: So it was the cat. What a relief. | Ternyata kucing. Saya lega. | ကြောင်ကိုး။ စိတ်အေးသွားပြီ။
     questions:
-      - ask: When does Min hear the noise most? | Kapan Min paling sering mendengar suara itu? | မင်းက အသံကို ဘယ်အချိန်မှာ အကြားရဆုံးလဲ။
+      - ask: When does Min hear the noise most? | Kapan Min paling sering mendengar suara itu? | မင်းဆန်းက အသံကို ဘယ်အချိန်မှာ အကြားရဆုံးလဲ။
         right: 料理[りょうり] を する 時[とき]
         wrong:
           - 水道[すいどう] を 使[つか]う 時[とき]

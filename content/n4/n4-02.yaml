@@ -174,7 +174,7 @@ grammar:
           けど: けど means “but”. | けど berarti “tetapi”. | けど က “ပေမဲ့” ပါ။
           まで: まで means “until”. | まで berarti “sampai”. | まで က “အထိ” ပါ။
       - order:
-          <お酒[さけ] を / 飲[の]む / と / 眠[ねむ]く なります>。: Whenever I drink, I get sleepy. | Kalau minum sake, saya mengantuk. | အရက်သောက်ရင် အိပ်ငိုက်လာပါတယ်။
+          <お酒[さけ] を / 飲[の]む / と / 眠[ねむ]く なります>。: Whenever I drink, I get sleepy. | Kalau minum alkohol, saya mengantuk. | အရက်သောက်ရင် အိပ်ငိုက်လာပါတယ်။
       - spot:
           眼鏡[めがね] が <ない> と、 読[よ]めません。: Without my glasses I can't read. | Kalau tidak ada kacamata, saya tidak bisa membaca. | မျက်မှန်မရှိရင် မဖတ်နိုင်ပါဘူး။
         error: なかった

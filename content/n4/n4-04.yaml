@@ -16,7 +16,7 @@ words:
     - 料理[りょうり] の 時[とき] は、 最初[さいしょ] に 手[て] を 洗[あら]います。: When cooking, I wash my hands first. | Saat memasak, pertama saya mencuci tangan. | ချက်ပြုတ်ရင် အစဆုံး လက်ဆေးပါတယ်။
   におい:
     - smell | bau; aroma | အနံ့
-    - 服[ふく] に たばこ の におい が します。: My clothes smell of cigarettes. | Baju saya berbau rokok. | အဝတ်မှာ ဆေးလိပ်နံ့ ရပါတယ်။
+    - 服[ふく] から たばこ の におい が します。: My clothes smell of cigarettes. | Baju saya berbau rokok. | အဝတ်မှာ ဆေးလိပ်နံ့ ရပါတယ်။
   米:
     - uncooked rice | beras | ဆန်
     - 毎月[まいつき] 米[こめ] を 五[ご]キロ 買[か]います。: I buy five kilos of rice a month. | Setiap bulan saya membeli lima kilo beras. | လတိုင်း ဆန် ငါးကီလို ဝယ်ပါတယ်။

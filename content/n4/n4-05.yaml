@@ -251,7 +251,7 @@ grammar:
           ありました: ある is existence. | ある berarti ada. | ある က ရှိတာပါ။
           できました: できる takes こと が. | できる memakai こと が. | できる က こと が နဲ့ တွဲပါတယ်။
       - choose:
-          お酒[さけ] は <飲[の]まない> こと に しました。: I've decided not to drink. | Saya memutuskan tidak minum sake. | အရက် မသောက်ဖို့ ဆုံးဖြတ်လိုက်ပါတယ်။
+          お酒[さけ] は <飲[の]まない> こと に しました。: I've decided not to drink. | Saya memutuskan tidak minum alkohol. | အရက် မသောက်ဖို့ ဆုံးဖြတ်လိုက်ပါတယ်။
         wrong:
           飲[の]む: This is deciding to drink. | Ini memutuskan minum. | ဒါက သောက်ဖို့ပါ။
           飲[の]まないで: こと needs a plain form. | こと perlu bentuk biasa. | こと ရှေ့မှာ ရိုးရိုးပုံစံ လိုပါတယ်။
@@ -356,7 +356,7 @@ grammar:
         why: An い-adjective takes no だ. | Kata sifat い tidak memakai だ. | い နာမဝိသေသနမှာ だ မလိုပါဘူး။
 passages:
   my-dream:
-    title: Min's essay | Karangan Min | မင်းရဲ့ စာစီစာကုံး
+    title: Min's essay | Karangan Min | မင်းဆန်းရဲ့ စာစီစာကုံး
     lines:
       - ¶ 私[わたし] の 夢[ゆめ] は、 いつか 静岡[しずおか] で ミャンマー 料理[りょうり] の 店[みせ] を 始[はじ]める こと です。: My dream is to start a Myanmar restaurant in Shizuoka some day. | Impian saya membuka restoran Myanmar di Shizuoka. | ကျွန်တော့်အိပ်မက်က ရှီဇူအိုကာမှာ မြန်မာစားသောက်ဆိုင် ဖွင့်ဖို့ပါ။
       - 最初[さいしょ] は 来年[らいねん] 工場[こうじょう] を やめよう と 思[おも]って いました。: At first I meant to quit the factory next year. | Awalnya saya berniat berhenti dari pabrik tahun depan. | အစက နောက်နှစ် စက်ရုံက ထွက်မလို့ပါ။

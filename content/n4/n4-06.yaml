@@ -94,7 +94,7 @@ words:
     - 用事[ようじ] が ある ので、 先[さき]に 帰[かえ]ります。: I have something to do, so I'll leave first. | Karena ada keperluan, saya pulang duluan. | ကိစ္စရှိလို့ အရင်ပြန်ပါမယ်။
   寄る:
     - to drop in | mampir | လမ်းကြုံဝင်တယ်
-    - 帰[かえ]る 途中[とちゅう] で コンビニ に 寄[よ]りました。: I dropped into a convenience store on the way home. | Saya mampir ke minimarket saat pulang. | အပြန်မှာ ကုန်စုံဆိုင် ဝင်ခဲ့ပါတယ်။
+    - 帰[かえ]る 途中[とちゅう] で コンビニ に 寄[よ]りました。: I dropped into a convenience store on the way home. | Saya mampir ke minimarket saat pulang. | အပြန်မှာ ကွန်ဗီးနီးယန့်စ်ဆိုင် ဝင်ခဲ့ပါတယ်။
   お祝い:
     - celebration; congratulatory gift | perayaan; kado selamat | ဂုဏ်ပြုခြင်း
     - 卒業[そつぎょう] の お祝[いわ]い に 時計[とけい] を もらいました。: I got a watch for my graduation. | Saya mendapat jam sebagai kado kelulusan. | ကျောင်းပြီးတဲ့ ဂုဏ်ပြုလက်ဆောင် နာရီ ရပါတယ်။
@@ -163,7 +163,7 @@ grammar:
         from: 貸[か]す
         why: あげる follows the て-form. | あげる mengikuti bentuk て. | あげる က て ပုံစံနောက် လိုက်ပါတယ်။
       - order:
-          <弟[おとうと] の / 宿題[しゅくだい] を / 見[み]て / あげました>。: I checked my brother's homework for him. | Saya memeriksakan PR adik. | မောင်လေးရဲ့ အိမ်စာ ကြည့်ပေးခဲ့ပါတယ်။
+          <弟[おとうと] の / 宿題[しゅくだい] を / 見[み]て / あげました>。: I checked my brother's homework for him. | Saya membantu memeriksa PR adik. | မောင်လေးရဲ့ အိမ်စာ ကြည့်ပေးခဲ့ပါတယ်။
   te-kureru:
     means: do for me | melakukan untuk saya | ကိုယ့်အတွက် …ပေးတယ်
     formation: helper + が + て-form + くれる | penolong + が + bentuk て + くれる | ကူညီသူ + が + て ပုံစံ + くれる
@@ -359,7 +359,7 @@ passages:
       - ¶ アニ さん、 娘[むすめ] の 引[ひ]っ越[こ]し の お祝[いわ]い で、 土曜日[どようび] は 留守[るす] に します。: Ani, I'll be away on Saturday to celebrate my daughter's move. | Ani, Sabtu saya pergi merayakan pindahan putri saya. | အာနီ၊ သမီးရဲ့ အိမ်တက်ပွဲကြောင့် စနေနေ့ အိမ်မှာ မရှိပါဘူး။
       - 孫[まご] は 用事[ようじ] が ある ので、 代[か]わり に モチ の 世話[せわ] を して ほしい んです。: My grandson is busy, so I'd like you to look after Mochi instead. | Cucu saya ada keperluan, jadi tolong gantikan mengurus Mochi. | မြေးက ကိစ္စရှိလို့ သူ့ကိုယ်စား မိုချီကို ကြည့်ပေးစေချင်ပါတယ်။
       - 朝[あさ] は 私[わたし] が えさ を あげて おきます から、 夕方[ゆうがた] だけ おねがいします。: I'll feed him in the morning, so just the evening, please. | Pagi saya yang memberi makan, jadi sore saja. | မနက်စာ ကျွေးခဲ့မှာမို့ ညနေပဲ ကျွေးပေးပါ။
-      - ¶ 午後[ごご] に 米[こめ] が 届[とど]きます が、 ミン さん が 預[あず]かって くれます。: Rice arrives in the afternoon, but Min will take it in. | Siangnya beras datang, tetapi Min yang menerimanya. | နေ့လယ် ဆန်ရောက်မှာကို မင်းက လက်ခံပေးပါမယ်။
+      - ¶ 午後[ごご] に 米[こめ] が 届[とど]きます が、 ミン さん が 預[あず]かって くれます。: Rice arrives in the afternoon, but Min will take it in. | Siangnya beras datang, tetapi Min yang menerimanya. | နေ့လယ် ဆန်ရောက်မှာကို မင်းဆန်းက လက်ခံပေးပါမယ်။
       - お礼[れい] に お菓子[かし] を 買[か]って きます ね。: I'll bring you back sweets as thanks. | Sebagai terima kasih, saya belikan kue. | ကျေးဇူးဆပ်ဖို့ မုန့် ဝယ်ခဲ့မယ်နော်။
     questions:
       - ask: What is Ani asked to do? | Ani diminta apa? | အာနီကို ဘာခိုင်းတာလဲ။
@@ -388,7 +388,7 @@ passages:
           - 奥[おく]さん
           - 石川[いしかわ] さん
         evidence: 2
-      - ask: What does Min want to know? | Apa yang ingin Min ketahui? | မင်းက ဘာသိချင်လဲ။
+      - ask: What does Min want to know? | Apa yang ingin Min ketahui? | မင်းဆန်းက ဘာသိချင်လဲ။
         right: 来[こ]られる 日[ひ]
         wrong:
           - 好[す]き な 料理[りょうり]

@@ -269,7 +269,7 @@ grammar:
       〜ように なる: That is the start of something. | Itu permulaan sesuatu. | အဲဒါက စဖြစ်လာတာပါ။
     examples:
       - 太[ふと]って、 ズボン が <はけなく なりました>。: I put on weight and can no longer wear my trousers. | Karena gemuk, celana tidak muat lagi. | ဝလာလို့ ဘောင်းဘီ ဝတ်မရတော့ပါဘူး။
-      - 父[ちち] は お酒[さけ] を <飲[の]まなく なりました>。: My father no longer drinks. | Ayah tidak lagi minum sake. | အဖေ အရက် မသောက်တော့ပါဘူး။
+      - 父[ちち] は お酒[さけ] を <飲[の]まなく なりました>。: My father no longer drinks. | Ayah tidak lagi minum alkohol. | အဖေ အရက် မသောက်တော့ပါဘူး။
       - 肩[かた] が <痛[いた]くなく なりました>。: My shoulder no longer hurts. | Bahu saya tidak sakit lagi. | ပခုံး မနာတော့ပါဘူး။
     exercises:
       - choose:

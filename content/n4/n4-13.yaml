@@ -412,7 +412,7 @@ passages:
           - 電車[でんしゃ] が 止[と]まった。
           - チケット を なくした。
         evidence: 2
-      - ask: What is Min asked to do? | Min diminta melakukan apa? | မင်းကို ဘာလုပ်ခိုင်းသလဲ။
+      - ask: What is Min asked to do? | Min diminta melakukan apa? | မင်းဆန်းကို ဘာလုပ်ခိုင်းသလဲ။
         right: 朝[あさ] 電話[でんわ]する。
         wrong:
           - チケット を 買[か]う。

@@ -293,7 +293,7 @@ grammar:
   stem-dasu:
     means: suddenly start | tiba-tiba mulai | ရုတ်တရက် စ…တယ်
     formation: ます-stem + 出[だ]す | akar ます + 出[だ]す | ます ဖြုတ်ပြီး + 出[だ]す
-    explain: This marks a sudden, unplanned start. It is not normally used for requests or your own plans. | Ini menandai awal yang mendadak. Biasanya tidak dipakai untuk permintaan atau rencana sendiri. | မထင်မှတ်ဘဲ ရုတ်တရက် စတာကို ပြပါတယ်။ တောင်းဆိုတာ၊ ကိုယ့်အစီအစဉ်မှာ မသုံးလေ့ရှိပါဘူး။
+    explain: This marks a sudden, unplanned start. It is not normally used for requests or your own plans. | Ini menandai awal yang mendadak. Biasanya tidak dipakai untuk permintaan atau rencana sendiri. | မထင်မှတ်ဘဲ ရုတ်တရက် စတာကို ပြပါတယ်။ တောင်းဆိုတာ၊ ကိုယ့်အစီအစဉ်မှာ သုံးလေ့ မရှိပါဘူး။
     mistake:
       wrong: 子供[こども] が 泣[な]いて 出[だ]しました。
       right: 子供[こども] が 泣[な]き出[だ]しました。
@@ -412,7 +412,7 @@ dialogues:
         right: Ono's husband's | Suami Bu Ono | ဒေါ်အိုနိုရဲ့ ခင်ပွန်း
         wrong:
           - Ono's grandson's | Cucu Bu Ono | ဒေါ်အိုနိုရဲ့ မြေး
-          - Min's father's | Ayah Min | မင်းရဲ့ အဖေ
+          - Min's father's | Ayah Min | မင်းဆန်းရဲ့ အဖေ
         evidence: 3
       - ask: What must Min do? | Apa yang harus Min lakukan? | မင်းဆန်း ဘာလုပ်ရမလဲ။
         right: 左[ひだり] を 上[うえ] に する

@@ -22,7 +22,7 @@ words:
     - 三年[さんねん] 前[まえ] に ミャンマー から 参[まい]りました。: I came from Myanmar three years ago. | Saya datang dari Myanmar tiga tahun lalu. | လွန်ခဲ့တဲ့ သုံးနှစ်က မြန်မာပြည်က လာခဲ့ပါတယ်။
   店長:
     - shop manager | manajer toko | ဆိုင်မန်နေဂျာ
-    - コンビニ の 店長[てんちょう] に 休[やす]み を もらいました。: The convenience store manager gave me a day off. | Saya diberi libur oleh manajer minimarket. | ကုန်စုံဆိုင်မန်နေဂျာဆီက ခွင့်ရပါတယ်။
+    - コンビニ の 店長[てんちょう] に 休[やす]み を もらいました。: The convenience store manager gave me a day off. | Saya diberi libur oleh manajer minimarket. | ကွန်ဗီးနီးယန့်စ်ဆိုင် မန်နေဂျာဆီက ခွင့်ရပါတယ်။
   本日:
     - today (formal) | hari ini (formal) | ယနေ့
     - 本日[ほんじつ] の 受付[うけつけ] は 五時[ごじ] まで です。: Reception is open until five today. | Pendaftaran hari ini sampai pukul lima. | ယနေ့ ငါးနာရီအထိ လက်ခံပါတယ်။
@@ -379,7 +379,7 @@ passages:
           - 社員[しゃいん] と パート
         evidence: 2
   thanks:
-    title: Min's thank-you email | Email terima kasih Min | မင်းရဲ့ ကျေးဇူးတင်အီးမေးလ်
+    title: Min's thank-you email | Email terima kasih Min | မင်းဆန်းရဲ့ ကျေးဇူးတင်အီးမေးလ်
     lines:
       - ¶ 本日[ほんじつ] 面接[めんせつ] に 伺[うかが]った ミン でございます。: This is Min, who came for an interview today. | Saya Min, yang hari ini datang untuk wawancara. | ယနေ့ အင်တာဗျူး လာဖြေခဲ့တဲ့ မင်း ဖြစ်ပါတယ်။
       - 台所[だいどころ] を 拝見[はいけん]する 機会[きかい] を いただき、 心[こころ] から お礼[れい] を 申[もう]し上[あ]げます。: Thank you sincerely for the chance to see the kitchen. | Saya berterima kasih setulusnya atas kesempatan melihat dapur. | မီးဖိုချောင်ကို ကြည့်ခွင့်ရလို့ အထူး ကျေးဇူးတင်ပါတယ်။

@@ -446,7 +446,7 @@ dialogues:
       - (emma) つまり、 べんとう の 中[なか] に 世界[せかい] が ある という こと です ね。: So the world is inside a boxed lunch. | Berarti di dalam bento ada dunia, ya. | ဆိုလိုတာက ထမင်းဘူးထဲမှာ ကမ္ဘာ ရှိတယ်ပေါ့။
       - (min) それ に します！ 考[かんが]えたら、 おなか も すいて きました。: That's my topic! Thinking about it has made me hungry, too. | Itu saja topiknya! Memikirkannya, saya jadi lapar juga. | အဲဒါပဲ ရွေးမယ်။ စဉ်းစားရင်း ဗိုက်တောင် ဆာလာပြီ။
     questions:
-      - ask: What does Emma think of Min's first topic? | Apa pendapat Emma tentang topik pertama Min? | မင်းရဲ့ ပထမခေါင်းစဉ်ကို အမ်မာ ဘယ်လိုထင်သလဲ။
+      - ask: What does Emma think of Min's first topic? | Apa pendapat Emma tentang topik pertama Min? | မင်းဆန်းရဲ့ ပထမခေါင်းစဉ်ကို အမ်မာ ဘယ်လိုထင်သလဲ။
         right: 大[おお]きすぎる
         wrong:
           - 古[ふる]すぎる

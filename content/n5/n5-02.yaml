@@ -331,7 +331,7 @@ grammar:
         why: に cannot come before ごろ. | に tidak boleh mendahului ごろ. | ごろ ရှေ့မှာ に မထည့်ရပါဘူး။
 passages:
   min-diary:
-    title: Min's diary | Buku harian Min | မင်းရဲ့ နေ့စဉ်မှတ်တမ်း
+    title: Min's diary | Buku harian Min | မင်းဆန်းရဲ့ နေ့စဉ်မှတ်တမ်း
     lines:
       - ¶ わたし は 毎朝[まいあさ] 五時[ごじ] に 起[お]きます。: I get up at five every morning. | Saya bangun pukul lima setiap pagi. | ကျွန်တော် မနက်တိုင်း ငါးနာရီမှာ ထပါတယ်။
       - 仕事[しごと] は 七時[しちじ] に 始[はじ]まります。: Work begins at seven. | Pekerjaan dimulai pukul tujuh. | အလုပ်က ခုနစ်နာရီမှာ စပါတယ်။

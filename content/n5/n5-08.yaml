@@ -331,7 +331,7 @@ passages:
           - お父[とう]さん
           - お姉[ねえ]さん
         evidence: 3
-      - ask: Why does Min look like the younger brother in photos? | Mengapa Min tampak seperti adik di foto? | ဓာတ်ပုံထဲမှာ မင်းက ဘာကြောင့် ညီလို ဖြစ်နေတာလဲ။
+      - ask: Why does Min look like the younger brother in photos? | Mengapa Min tampak seperti adik di foto? | ဓာတ်ပုံထဲမှာ မင်းဆန်းက ဘာကြောင့် ညီလို ဖြစ်နေတာလဲ။
         right: His brother is very tall. | Adiknya sangat tinggi. | ညီက အရပ် အရမ်းရှည်လို့။
         wrong:
           - His brother is very quiet. | Adiknya sangat pendiam. | ညီက အရမ်း အေးဆေးလို့။

@@ -21,7 +21,7 @@ words:
     - hat; cap | topi | ဦးထုပ်
     - 工場[こうじょう] の 帽子[ぼうし] は 白[しろ]い です。: The factory caps are white. | Topi pabrik berwarna putih. | စက်ရုံ ဦးထုပ်က အဖြူပါ။
   急ぐ:
-    - to hurry | bergegas | အလျင်လုပ်တယ်
+    - to hurry | bergegas | အလျင်လိုတယ်; မြန်မြန်လုပ်တယ်
     - バス が 来[き]ます よ。 急[いそ]ぎましょう。: The bus is coming. Let's hurry. | Busnya datang. Ayo bergegas. | ကားလာပြီ။ မြန်မြန်လုပ်ရအောင်။
   汚い:
     - dirty | kotor | ညစ်ပတ်တဲ့

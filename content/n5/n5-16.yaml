@@ -335,7 +335,7 @@ dialogues:
       - (min) 分[わ]かりました。 でも、 十二時[じゅうにじ] の ギター は わたし じゃありません よ。: I see. But the guitar at twelve wasn't me. | Baik. Tapi gitar pukul dua belas itu bukan saya. | ဟုတ်ကဲ့။ ဆယ့်နှစ်နာရီက ဂစ်တာကတော့ ကျွန်တော် မဟုတ်ဘူးနော်။
       - (ono) 知[し]って います。 あれ は うち の ケン です。: I know. That was our Ken. | Saya tahu. Itu Ken cucu saya. | သိပါတယ်။ အဲဒါ အိမ်က ကဲန်ပါ။
     questions:
-      - ask: What noise did Min make? | Bunyi apa yang ditimbulkan Min? | မင်းကြောင့် ဘာအသံ ထွက်သလဲ။
+      - ask: What noise did Min make? | Bunyi apa yang ditimbulkan Min? | မင်းဆန်းကြောင့် ဘာအသံ ထွက်သလဲ။
         right: 洗濯機[せんたくき]
         wrong:
           - ギター
