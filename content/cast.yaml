@@ -6,7 +6,7 @@ ani:
   about: From Bandung, 23. Trains as a carer at Sakura Home in Shizuoka. Cheerful; cooks; wants the care licence.
 min:
   name: ミン
-  means: Min | Min | မင်း
+  means: Min | Min | ကိုမင်း
   voice: male
   about: From Mandalay, 25. Works at a bento factory and lives in Ani's building. Careful; plays football; wants to climb Fuji and one day open a restaurant.
 mori:

@@ -100,7 +100,8 @@ export function WritingPad({ strokes, guided, onComplete }: Props) {
           </Svg>
         </Surface>
       </View>
-      <View className="min-h-8 flex-row items-center justify-center gap-2" aria-live="polite">
+      {/* Room for two lines, or the canvas would move when the message wraps. */}
+      <View className="min-h-14 flex-row items-center justify-center gap-2" aria-live="polite">
         {(failed || passed.length > 0) && (
           <Icon shape={failed ? CircleX : CircleCheck} tone={failed ? "wrong" : "good"} />
         )}

@@ -28,7 +28,7 @@ const asPoints = (points: Point[]) => points.map((point) => point.join(",")).joi
 export const WHOLE_TRAIL = asPoints(LEGS.flat());
 
 // The climber keeps this far from each stop, so as not to stand behind its marker.
-const CLEARANCE = 27;
+const CLEARANCE = 38;
 
 /** Where a climber `share` of the way up from the stop at `height` stands, and the path behind them. */
 export function climbTo(height: number, share: number): { at: Point; walked: string; facesLeft: boolean } {

@@ -59,7 +59,7 @@ export function PlacementResult({ id, answers }: { id: string; answers: Placemen
             ))}
           </Group>
         ) : (
-          <Text className="text-center">{t("placement.nothingSkipped")}</Text>
+          reached === 0 && <Text className="text-center">{t("placement.nothingSkipped")}</Text>
         )}
         {height < reached && <Text>{t("placement.kept")}</Text>}
         <Caption>{t("credits.disclaimer")}</Caption>
