@@ -85,11 +85,11 @@ small-y:
 
 voicing:
   title: Two ticks change the word | Dua coretan mengubah arti | အစက်နှစ်စက်နဲ့ အဓိပ္ပာယ် ပြောင်းမယ်
-  explain: Two ticks switch your voice on, turning k into g, s into z, t into d and h into b. A small circle turns h into p. Touch your throat, and you will feel が (ga) buzz from the very start, unlike か (ka). | Dua coretan mengubah k menjadi g, s menjadi z, t menjadi d, dan h menjadi b. Lingkaran kecil mengubah h menjadi p. Bedanya seperti “kali” dan “gali”. Jaga agar ざ (za) tetap berdengung seperti dalam “zaman”, bukan sa atau ja. | အစက်နှစ်စက်က က ကို ဂ၊ စ ကို ဇ၊ တ ကို ဒ၊ ဟ ကို ဗ ဖြစ်စေပြီး စက်ဝိုင်းလေးက ဟ ကို ပ ဖြစ်စေပါတယ်။ မြန်မာလို “ရေပုံး” ကို “ရေဗုံး” လို့ အသံပြောင်းဖတ်ပေမဲ့ ဂျပန်လိုမှာ အမှတ်မပါရင် စကားလုံးအလယ်မှာလည်း အသံ မပြောင်းရပါဘူး။
+  explain: Two ticks switch your voice on, turning k into g, s into z, t into d and h into b. A small circle turns h into p. Touch your throat, and you will feel が (ga) buzz from the very start, unlike か (ka). | Dua coretan mengubah k menjadi g, s menjadi z, t menjadi d, dan h menjadi b. Lingkaran kecil mengubah h menjadi p. Bedanya seperti “kali” dan “gali”. Jaga agar ざ (za) tetap berdengung seperti dalam “zaman”, bukan sa atau ja. | အစက်နှစ်စက်က “က” ကို “ဂ”၊ “စ” ကို “ဇ”၊ “တ” ကို “ဒ”၊ “ဟ” ကို “ဗ” ဖြစ်စေပြီး စက်ဝိုင်းလေးက “ဟ” ကို “ပ” ဖြစ်စေပါတယ်။ မြန်မာလို “ရေပုံး” ကို “ရေဗုံး” လို့ အသံပြောင်းဖတ်ပေမဲ့ ဂျပန်လိုမှာ အမှတ်မပါရင် စကားလုံးအလယ်မှာလည်း အသံ မပြောင်းရပါဘူး။
   mistake:
     wrong: かき
     right: かぎ
-    why: “Key” is kagi. Without the ticks you are asking for a persimmon. | “Kunci” adalah kagi. Tanpa dua coretan, yang Anda minta buah kesemek. | “သော့” က kagi ပါ။ အစက်နှစ်စက် မပါရင် တည်သီး တောင်းသလို ဖြစ်သွားပါတယ်။
+    why: “Key” is kagi. Without the ticks you are asking for a persimmon. | “Kunci” adalah kagi. Tanpa dua coretan, yang kamu minta buah kesemek. | “သော့” က kagi ပါ။ အစက်နှစ်စက် မပါရင် တည်သီး တောင်းသလို ဖြစ်သွားပါတယ်။
   pairs:
     - かき: persimmon | kesemek | တည်သီး
       かぎ: key | kunci | သော့

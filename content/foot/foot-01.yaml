@@ -1,6 +1,6 @@
 kana:
   - title: The five vowels | Lima vokal | သရ ငါးလုံး
-    explain: Welcome to the foot of the mountain! Japanese starts with hiragana, where each letter is one short beat. These five are a as in “father”, i as in “ski”, u as in “flu”, e as in “pet” and o as in “or”. | Selamat datang di kaki gunung! Bahasa Jepang dimulai dengan hiragana, dan tiap hurufnya satu ketukan pendek. Kelima bunyi ini sudah Anda kenal, yaitu a, i, u, e, o. Ingat, e selalu seperti dalam “enak”, bukan “emas”. | တောင်ခြေကနေ ကြိုဆိုပါတယ်။ ဂျပန်စာကို ဟီရာဂါနာနဲ့ စပါမယ်။ စာလုံးတစ်လုံးကို စည်းချက် တစ်ချက်စာ တိုတို ဖတ်ပါ။ ဒီငါးလုံးက အ (a)၊ အိ (i)၊ အု (u)၊ အေ (e)၊ အို (o) နဲ့ ဆင်ပါတယ်။
+    explain: Welcome to the foot of the mountain! Japanese starts with hiragana, where each letter is one short beat. These five are a as in “father”, i as in “ski”, u as in “flu”, e as in “pet” and o as in “or”. | Selamat datang di kaki gunung! Bahasa Jepang dimulai dengan hiragana, dan tiap hurufnya satu ketukan pendek. Kelima bunyi ini sudah kamu kenal, yaitu a, i, u, e, o. Ingat, e selalu seperti dalam “enak”, bukan “emas”. | တောင်ခြေကနေ ကြိုဆိုပါတယ်။ ဂျပန်စာကို ဟီရာဂါနာနဲ့ စပါမယ်။ စာလုံးတစ်လုံးကို စည်းချက် တစ်ချက်စာ တိုတို ဖတ်ပါ။ ဒီငါးလုံးက အ (a)၊ အိ (i)၊ အု (u)၊ အေ (e)၊ အို (o) နဲ့ ဆင်ပါတယ်။
     mistake:
       wrong: おい
       right: あい
@@ -12,7 +12,7 @@ kana:
       え: An <elf> in a flat cap kneels with one long shoe behind him. | Ayam jago berjengger dengan <ekor> panjang menyapu tanah. | ခေါင်းပေါင်းနဲ့ <ဧည့်သည်> က ဒူးတုပ် ထိုင်နေပါတယ်။
       お: An <oar> stirs up a whirlpool, and one drop flies off. | <Ombak> menggulung di kaki tiang, dan setetes air terpercik. | <အိုး> ထဲကို ယောက်မနဲ့ မွှေလိုက်တော့ တစ်စက် စဉ်ထွက်သွားပါတယ်။
   - title: Add a k | Tambahkan k | k သံ ထည့်မယ်
-    explain: Put k before each vowel and you get ka, ki, ku, ke, ko. Nearly every row follows this same a, i, u, e, o tune. With these you can already read えき (eki), “station”. | Taruh k di depan tiap vokal, jadilah ka, ki, ku, ke, ko. Hampir semua baris mengikuti urutan a, i, u, e, o ini. Sekarang Anda sudah bisa membaca えき (eki), “stasiun”. | သရတစ်လုံးစီရှေ့မှာ k ထည့်ရင် ka၊ ki၊ ku၊ ke၊ ko ရပါတယ်။ အတန်းတိုင်းလိုလို a၊ i၊ u၊ e၊ o အစဉ်အတိုင်းပါပဲ။ အခုဆို えき (eki) “ဘူတာ” ကို ဖတ်နိုင်ပါပြီ။
+    explain: Put k before each vowel and you get ka, ki, ku, ke, ko. Nearly every row follows this same a, i, u, e, o tune. With these you can already read えき (eki), “station”. | Taruh k di depan tiap vokal, jadilah ka, ki, ku, ke, ko. Hampir semua baris mengikuti urutan a, i, u, e, o ini. Sekarang kamu sudah bisa membaca えき (eki), “stasiun”. | သရတစ်လုံးစီရှေ့မှာ k ထည့်ရင် ka၊ ki၊ ku၊ ke၊ ko ရပါတယ်။ အတန်းတိုင်းလိုလို a၊ i၊ u၊ e၊ o အစဉ်အတိုင်းပါပဲ။ အခုဆို えき (eki) “ဘူတာ” ကို ဖတ်နိုင်ပါပြီ။
     mistake:
       wrong: いい
       right: ここ
@@ -24,7 +24,7 @@ kana:
       け: A <kennel> gate, with a post on the left and a latch on the right. | Botol <kecap> berdiri di samping tusukan sate. | တိုင်နှစ်တိုင်မှာ ညာဘက်တိုင်က <ကေဘယ်> ကြိုး တန်းထားပါတယ်။
       こ: Two bits of <cord> lie one above the other. | Tutup dan alas sebuah <kotak>, tanpa dinding. | <ကော်ဖီ> ခွက်ရဲ့ အပေါ်နှုတ်ခမ်းနဲ့ အောက်ခြေပါ။
   - title: Add an s | Tambahkan s | s သံ ထည့်မယ်
-    explain: This row is sa, shi, su, se, so. The odd one out is し, which sounds like “she”. Say す (su) with relaxed lips, and you can order すし (sushi). | Baris ini berbunyi sa, shi, su, se, so. Yang berbeda hanya し, dibaca “syi”, bukan “si”. Ucapkan す (su) tanpa memonyongkan bibir, dan Anda siap memesan すし (sushi). | ဒီအတန်းက sa၊ shi၊ su၊ se၊ so ပါ။ し တစ်လုံးပဲ ထူးပြီး “ရှိ” လို့ ထွက်ပါတယ်။ す (su) ကို နှုတ်ခမ်း မစူဘဲ ဆိုပါ။ ဒါဆို すし (sushi) မှာစားနိုင်ပါပြီ။
+    explain: This row is sa, shi, su, se, so. The odd one out is し, which sounds like “she”. Say す (su) with relaxed lips, and you can order すし (sushi). | Baris ini berbunyi sa, shi, su, se, so. Yang berbeda hanya し, dibaca “syi”, bukan “si”. Ucapkan す (su) tanpa memonyongkan bibir, dan kamu siap memesan すし (sushi). | ဒီအတန်းက sa၊ shi၊ su၊ se၊ so ပါ။ し တစ်လုံးပဲ ထူးပြီး “ရှိ” လို့ ထွက်ပါတယ်။ す (su) ကို နှုတ်ခမ်း မစူဘဲ ဆိုပါ။ ဒါဆို すし (sushi) မှာစားနိုင်ပါပြီ။
     mistake:
       wrong: かき
       right: かさ
@@ -103,9 +103,9 @@ grammar:
           <えき です>。: It is a station. | Ini stasiun. | ဘူတာပါ။
         wrong:
           です えき: です (desu) goes last. | です (desu) harus di akhir. | です (desu) ကို နောက်ဆုံးမှာ ထားရပါတယ်။
-          えき です か: With か (ka), you are asking whether it is a station. | Dengan か (ka), Anda bertanya apakah ini stasiun. | か (ka) ပါရင် ဘူတာလားလို့ မေးတာပါ။
+          えき です か: With か (ka), you are asking whether it is a station. | Dengan か (ka), kamu bertanya apakah ini stasiun. | か (ka) ပါရင် ဘူတာလားလို့ မေးတာပါ။
       - choose:
-          ミン <です>。: I am Min. | Saya Min. | ကျွန်တော် မင်းပါ။
+          ミン <です>。: I am Min. | Saya Min. | ကျွန်တော် ကိုမင်းပါ။
         wrong:
           さん です: さん (san) is for other people's names, never your own. | さん (san) hanya untuk nama orang lain, bukan nama sendiri. | さん (san) ကို သူများနာမည်မှာပဲ သုံးပြီး ကိုယ့်နာမည်မှာ မသုံးပါဘူး။
           です か: This asks a question, and Min knows his own name. | Ini pertanyaan, padahal Min tahu namanya sendiri. | ဒါက မေးခွန်းပါ။ ကိုယ့်နာမည်ကို ပြောတာ မဟုတ်ပါဘူး။
@@ -134,11 +134,11 @@ grammar:
       right: そう です か。
       why: か (ka) comes at the very end, after です (desu). | か (ka) terletak paling akhir, sesudah です (desu). | か (ka) က です (desu) နောက်၊ အဆုံးမှာ နေရပါတယ်။
     neighbour:
-      〜です: Without か (ka), you are telling. | Tanpa か (ka), Anda memberi tahu. | か (ka) မပါရင် ပြောပြတာပါ။
+      〜です: Without か (ka), you are telling. | Tanpa か (ka), kamu memberi tahu. | か (ka) မပါရင် ပြောပြတာပါ။
     slip: particle
     examples:
       - おいしい です <か>。: Is it tasty? | Enakkah? | အရသာရှိပါသလား။
-      - あおき さん です <か>。: Are you Mr Aoki? | Apakah Anda Pak Aoki? | ဦးအာအိုကိ ပါလား။
+      - あおき さん です <か>。: Are you Mr Aoki? | Apakah Anda Pak Aoki? | ဦးအာအိုကိ ဟုတ်ပါသလား။
       - いい です <か>。: Is it all right? | Bolehkah? | ရပါသလား။
     exercises:
       - choose:
@@ -167,7 +167,7 @@ grammar:
           け: This is ke. Questions end in か (ka). | Ini ke. Pertanyaan diakhiri か (ka). | ဒါက ke ပါ။ မေးခွန်းက か (ka) နဲ့ ဆုံးပါတယ်။
           お: This is o. It has a dash like か (ka), but also a loop. | Ini o. Ada coretannya seperti か (ka), tetapi bersimpul. | ဒါက o ပါ။ か (ka) လို အစက်ပါပေမဲ့ အကွင်းလည်း ပါပါတယ်။
       - order:
-          <あかい / かさ / です / か>。: Is it a red umbrella? | Apakah payungnya yang merah? | အနီရောင် ထီးလား။
+          <あかい / かさ / です / か>。: Is it a red umbrella? | Apakah itu payung merah? | အနီရောင် ထီးလား။
       - spot:
           えき <です か>。: Is it a station? | Apakah ini stasiun? | ဘူတာလား။
         error: か です

@@ -139,20 +139,20 @@ dialogues:
     title: Mochi is not a snack | Mochi bukan kue | မိုချီက မုန့်မဟုတ်ဘူး
     scene: home
     lines:
-      - (ono) ミン さん、 モチ は すき です か。: Min, do you like Mochi? | Min, kamu suka Mochi? | မင်းရေ၊ မိုချီကို ကြိုက်လား။
+      - (ono) ミン さん、 モチ は すき です か。: Min, do you like Mochi? | Min, kamu suka Mochi? | ကိုမင်းရေ၊ မိုချီကို ကြိုက်လား။
       - (min) はい、 すき です。 おいしい です。: Yes, I do. It's delicious. | Ya, suka. Rasanya enak. | ဟုတ်ကဲ့၊ ကြိုက်ပါတယ်။ စားလို့ ကောင်းပါတယ်။
-      - (ono) えっ！ モチ は ねこ です よ。: What! Mochi is my cat! | Hah! Mochi itu kucing, lho. | ဟင်။ မိုချီက ကြောင်လေ။
+      - (ono) えっ！ モチ は ねこ です よ。: What! Mochi is a cat! | Hah! Mochi itu kucing, lho. | ဟင်။ မိုချီက ကြောင်လေ။
       - (min) あっ、 ねこ です か。 おかし は？: Oh, a cat? And the snack? | Oh, kucing? Kalau kuenya? | ဟာ၊ ကြောင်လား။ မုန့်ကရော။
       - (ono) ふふ、 おかし は そこ です。: Hee hee. The snacks are there, next to you. | Hihi, kuenya di situ. | ခစ်ခစ်၊ မုန့်က အဲဒီမှာ။
     questions:
-      - ask: What does Min think Mochi is at first? | Awalnya Min mengira Mochi itu apa? | အစမှာ မင်းက မိုချီကို ဘာလို့ ထင်လဲ။
+      - ask: What does Min think Mochi is at first? | Awalnya Min mengira Mochi itu apa? | အစမှာ ကိုမင်းက မိုချီကို ဘာအဖြစ် ထင်ခဲ့လဲ။
         right: Something to eat | Makanan | စားစရာ
         wrong:
           - Something to sit on | Tempat duduk | ထိုင်စရာ
           - Somebody's pet | Hewan peliharaan | အိမ်မွေးတိရစ္ဆာန်
         evidence: 2
       - ask: Where are the snacks? | Di mana kuenya? | မုန့်က ဘယ်မှာလဲ။
-        right: Near Min | Di dekat Min | မင်းရဲ့ အနားမှာ
+        right: Near Min | Di dekat Min | ကိုမင်းရဲ့ အနားမှာ
         wrong:
           - Near Mrs Ono | Di dekat Bu Ono | ဒေါ်အိုနိုရဲ့ အနားမှာ
           - Far from both | Jauh dari keduanya | နှစ်ယောက်လုံးနဲ့ အဝေးမှာ

@@ -57,7 +57,7 @@ words:
     - what | apa | ဘာ
     - これ は なん です か。: What is this? | Ini apa? | ဒါ ဘာလဲ။
   それ:
-    - that one (near you) | itu (dekat Anda) | အဲဒါ
+    - that one (near you) | itu (dekat kamu) | အဲဒါ
     - それ は わたし の はし です。: Those are my chopsticks you have there. | Itu sumpit saya. | အဲဒါ ကျွန်တော့်ရဲ့ တူပါ။
   くすり:
     - medicine | obat | ဆေး
@@ -85,7 +85,7 @@ grammar:
     mistake:
       wrong: いす の わたし です。
       right: わたし の いす です。
-      why: For “my chair”, say “I” first. The other way round, the chair owns you. | Untuk “kursi saya”, sebut “saya” dulu. Kalau terbalik, kursilah yang memiliki Anda. | “ကျွန်တော့် ကုလားထိုင်” မှာ ပိုင်ရှင်ကို အရင် ပြောပါ။ ပြောင်းပြန်ဆို ကုလားထိုင်က ကိုယ့်ကို ပိုင်သွားပါမယ်။
+      why: For “my chair”, say “I” first. The other way round, the chair owns you. | Untuk “kursi saya”, sebut “saya” dulu. Kalau terbalik, kursilah yang memiliki kamu. | “ကျွန်တော့် ကုလားထိုင်” မှာ ပိုင်ရှင်ကို အရင် ပြောပါ။ ပြောင်းပြန်ဆို ကုလားထိုင်က ကိုယ့်ကို ပိုင်သွားပါမယ်။
     neighbour:
       〜は 〜です: は (wa) says that A is B. の (no) says that B belongs to A. | は (wa) menyatakan A adalah B. の (no) menyatakan B milik A. | は (wa) က A ဟာ B ဖြစ်တယ်၊ の (no) က B ကို A ပိုင်တယ်လို့ ပြောတာပါ။
     slip: particle
@@ -120,7 +120,7 @@ grammar:
           すし の おおさか: This says that the city is delicious. The main word goes last. | Ini berarti kotanya yang enak. Kata inti ada di belakang. | ဒါဆို မြို့က အရသာရှိတာ ဖြစ်သွားပါမယ်။ အဓိကစကားလုံးက နောက်မှာပါ။
           の おおさか すし: の (no) follows the place. It never leads. | の (no) mengikuti nama tempat, tidak mendahuluinya seperti “dari”. | の (no) က နေရာနာမည် နောက်မှာ လိုက်ရပါတယ်။
       - order:
-          あれ は <ミン さん / の / いす / です>。: That over there is Min's chair. | Yang di sana itu kursi Min. | ဟိုဟာက မင်းရဲ့ ကုလားထိုင်ပါ။
+          あれ は <ミン さん / の / いす / です>。: That over there is Min's chair. | Yang di sana itu kursi Min. | ဟိုဟာက ကိုမင်းရဲ့ ကုလားထိုင်ပါ။
       - spot:
           あれ は いしかわ さん <の> いえ です。: That over there is Mr Ishikawa's house. | Yang di sana itu rumah Pak Ishikawa. | ဟိုဟာက ဦးအီရှိကာဝါရဲ့ အိမ်ပါ။
         error: は
@@ -154,7 +154,7 @@ dialogues:
       - (ani) すみません。 あれ は なん です か。: Excuse me. What is that over there? | Permisi. Yang di sana itu apa? | တစ်ဆိတ်လောက်။ ဟိုဟာ ဘာလဲ။
       - (min) あれ です か。 ふじさん です。: That? It's Mount Fuji. | Yang itu? Gunung Fuji. | ဟိုဟာလား။ ဖူဂျီတောင်ပါ။
       - (ani) ほんとう です か。 きれい です ね。: Really? It's beautiful! | Benarkah? Indah, ya. | တကယ်လား။ လှတယ်နော်။
-      - (min) はい。 あ、 わたし は ミン です。 お なまえ は？: It is. Oh, I'm Min. And your name? | Ya. Oh, saya Min. Nama Anda? | ဟုတ်ကဲ့။ အော်၊ ကျွန်တော်က မင်းပါ။ နာမည်လေးက။
+      - (min) はい。 あ、 わたし は ミン です。 お なまえ は？: It is. Oh, I'm Min. And your name? | Ya. Oh, saya Min. Nama Anda? | ဟုတ်ကဲ့။ အော်၊ ကျွန်တော်က ကိုမင်းပါ။ နာမည်လေး ဘယ်လိုခေါ်ပါသလဲ။
       - (ani) アニ です。 わたし の へや は そこ です。: Ani. My room is just there. | Ani. Kamar saya di situ. | အာနီပါ။ ကျွန်မ အခန်းက အဲဒီမှာပါ။
     questions:
       - ask: What does Ani think of what she sees? | Bagaimana pendapat Ani tentang yang dilihatnya? | မြင်ရတာကို အာနီ ဘယ်လို ထင်လဲ။
@@ -163,7 +163,7 @@ dialogues:
           - It is cute | Lucu | ချစ်စရာကောင်းတယ်
           - It is red | Merah | နီတယ်
         evidence: 3
-      - ask: What does Min ask Ani? | Apa yang Min tanyakan kepada Ani? | မင်းက အာနီကို ဘာမေးလဲ။
+      - ask: What does Min ask Ani? | Apa yang Min tanyakan kepada Ani? | ကိုမင်းက အာနီကို ဘာမေးလဲ။
         right: Her name | Namanya | နာမည်
         wrong:
           - Where her room is | Letak kamarnya | အခန်းနေရာ

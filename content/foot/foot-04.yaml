@@ -12,12 +12,12 @@ kana:
       げ: け (ke) with two ticks says ge, as in <guest>. | け (ke) dengan dua coretan menjadi ge, seperti dalam <gesper>. | け (ke) မှာ အစက်နှစ်စက် ထည့်ရင် <ဂေဟာ> ထဲကလို ge ဖြစ်ပါတယ်။
       ご: こ (ko) with two ticks says go, as in <gorge>. | こ (ko) dengan dua coretan menjadi go, seperti dalam <golok>. | こ (ko) မှာ အစက်နှစ်စက် ထည့်ရင် <ဂေါ်ဖီ> ထဲကလို go ဖြစ်ပါတယ်။
       ざ: さ (sa) with two ticks says za, as in <zap>. | さ (sa) dengan dua coretan menjadi za, seperti dalam <zaman>. | さ (sa) မှာ အစက်နှစ်စက် ထည့်ရင် <ဇာ> ထဲကလို za ဖြစ်ပါတယ်။
-      じ: し (shi) with two ticks says ji, as in <jeep>. | し (shi) dengan dua coretan menjadi ji, seperti dalam <jilbab>. | し (shi) မှာ အစက်နှစ်စက် ထည့်ရင် <ဂျီသြမေတြီ> ထဲကလို ji ဖြစ်ပါတယ်။
+      じ: し (shi) with two ticks says ji, as in <jeep>. | し (shi) dengan dua coretan menjadi ji, seperti dalam <jilbab>. | し (shi) မှာ အစက်နှစ်စက် ထည့်ရင် <ဂျီဩမေတြီ> ထဲကလို ji ဖြစ်ပါတယ်။
       ず: す (su) with two ticks says zu, as in <zoo>. | す (su) dengan dua coretan menjadi zu, seperti dalam <zuhur>. | す (su) မှာ အစက်နှစ်စက် ထည့်ရင် <ဇူလိုင်> ထဲကလို zu ဖြစ်ပါတယ်။
       ぜ: せ (se) with two ticks says ze, as in <zest>. | せ (se) dengan dua coretan menjadi ze, seperti dalam <zebra>. | せ (se) မှာ အစက်နှစ်စက် ထည့်ရင် <ဇေယျာ> ထဲကလို ze ဖြစ်ပါတယ်။
       ぞ: そ (so) with two ticks says zo, as in <zone>. | そ (so) dengan dua coretan menjadi zo, seperti dalam <zona>. | そ (so) မှာ အစက်နှစ်စက် ထည့်ရင် <ဇော်ဂျီ> ထဲကလို zo ဖြစ်ပါတယ်။
   - title: Two ticks make d and b | Dua coretan menjadi d dan b | အစက်နှစ်စက်နဲ့ d၊ b
-    explain: The same ticks turn t into d and h into b. Now you can read the で (de) of です. The rare ぢ and づ sound exactly like じ (ji) and ず (zu). | Coretan yang sama mengubah t menjadi d dan h menjadi b. Kini Anda bisa membaca で (de) dalam です. ぢ dan づ jarang dipakai, dan bunyinya sama dengan じ (ji) dan ず (zu). | အဲဒီအစက်တွေကပဲ “တ” ကို “ဒ”၊ “ဟ” ကို “ဗ” ဖြစ်စေပါတယ်။ です ထဲက で (de) ကို ဖတ်နိုင်ပါပြီ။ အသုံးနည်းတဲ့ ぢ နဲ့ づ က じ (ji)၊ ず (zu) နဲ့ အသံတူပါတယ်။
+    explain: The same ticks turn t into d and h into b. Now you can read the で (de) of です. The rare ぢ and づ sound exactly like じ (ji) and ず (zu). | Coretan yang sama mengubah t menjadi d dan h menjadi b. Kini kamu bisa membaca で (de) dalam です. ぢ dan づ jarang dipakai, dan bunyinya sama dengan じ (ji) dan ず (zu). | အဲဒီအစက်တွေကပဲ “တ” ကို “ဒ”၊ “ဟ” ကို “ဗ” ဖြစ်စေပါတယ်။ です ထဲက で (de) ကို ဖတ်နိုင်ပါပြီ။ အသုံးနည်းတဲ့ ぢ နဲ့ づ က じ (ji)၊ ず (zu) နဲ့ အသံတူပါတယ်။
     mistake:
       wrong: かはん
       right: かばん
@@ -90,7 +90,7 @@ grammar:
   o-kudasai:
     means: please give me | minta; tolong beri | ပေးပါ
     formation: thing + を (o) + ください (kudasai) | benda + を (o) + ください (kudasai) | ပစ္စည်း + を (o) + ください (kudasai)
-    explain: Name the thing you want, then add を ください (o kudasai). If you do not know its name, point and use これ (kore). That is enough to shop anywhere in Japan. | Sebut dulu benda yang Anda mau, baru を ください (o kudasai), kebalikan dari “minta tiket”. Jika tidak tahu namanya, tunjuk saja dan pakai これ (kore). | လိုချင်တဲ့ ပစ္စည်းကို အရင်ပြောပြီး を ください (o kudasai) ထည့်ပါ။ “…ကို ပေးပါ” နဲ့ အတူတူပါပဲ။ နာမည် မသိရင် လက်ညှိုးထိုးပြီး これ (kore) သုံးပါ။
+    explain: Name the thing you want, then add を ください (o kudasai). If you do not know its name, point and use これ (kore). That is enough to shop anywhere in Japan. | Sebut dulu benda yang kamu mau, baru を ください (o kudasai), kebalikan dari “minta tiket”. Jika tidak tahu namanya, tunjuk saja dan pakai これ (kore). | လိုချင်တဲ့ ပစ္စည်းကို အရင်ပြောပြီး を ください (o kudasai) ထည့်ပါ။ “…ကို ပေးပါ” နဲ့ အတူတူပါပဲ။ နာမည် မသိရင် လက်ညှိုးထိုးပြီး これ (kore) သုံးပါ။
     mistake:
       wrong: くすり お ください。
       right: くすり を ください。
@@ -111,7 +111,7 @@ grammar:
       - choose:
           かぎ を <ください>。: Please give me the key. | Tolong beri saya kuncinya. | ကျွန်တော့်ကို သော့ ပေးပါ။
         wrong:
-          どうぞ: どうぞ (dōzo) hands the key to someone else. | どうぞ (dōzo) berarti Anda yang menyerahkan kunci. | どうぞ (dōzo) ဆိုရင် ကိုယ်က သော့ကို ကမ်းပေးတာပါ။
+          どうぞ: どうぞ (dōzo) hands the key to someone else. | どうぞ (dōzo) berarti kamu yang menyerahkan kunci. | どうぞ (dōzo) ဆိုရင် ကိုယ်က သော့ကို ကမ်းပေးတာပါ။
           です: です (desu) says what something is. It does not ask for it. | です (desu) menyatakan sesuatu, bukan meminta. | です (desu) က ဘာဖြစ်တယ်လို့ ပြောတာပါ။ တောင်းတာ မဟုတ်ပါဘူး။
       - choose:
           <それ を ください>。: That one, please. | Minta yang itu. | အဲဒါ ပေးပါ။

@@ -50,7 +50,7 @@ kana:
     mistake:
       wrong: だいしょうぶ
       right: だいじょうぶ
-      why: “All right” is daijōbu. The ticks go on the big letter, turning sho into jo. | “Tidak apa-apa” adalah daijōbu. Coretannya ada pada huruf besar dan mengubah sho menjadi jo. | “ရပါတယ်” က daijōbu ပါ။ စာလုံးကြီးပေါ်က အစက်က sho ကို jo ဖြစ်စေပါတယ်။
+      why: “All right” is daijōbu. The ticks go on the big letter, turning sho into jo. | “Tidak apa-apa” adalah daijōbu. Coretannya ada pada huruf yang berukuran besar dan mengubah sho menjadi jo. | “ရပါတယ်” က daijōbu ပါ။ စာလုံးကြီးပေါ်က အစက်က sho ကို jo ဖြစ်စေပါတယ်။
     letters:
       りゃ: り (ri) and a small ゃ (ya) squeeze into one beat, <rya>. | り (ri) dan ゃ (ya) kecil melebur menjadi satu ketukan, <rya>. | り (ri) နဲ့ ゃ (ya) အသေး ပေါင်းရင် တစ်ချက်တည်း <rya> ပါ။
       りゅ: り (ri) and a small ゅ (yu) squeeze into one beat, <ryu>. | り (ri) dan ゅ (yu) kecil melebur menjadi satu ketukan, <ryu>. | り (ri) နဲ့ ゅ (yu) အသေး ပေါင်းရင် တစ်ချက်တည်း <ryu> ပါ။
@@ -62,11 +62,11 @@ kana:
       じゅ: じ (ji) and a small ゅ (yu) squeeze into one beat, <ju>. | じ (ji) dan ゅ (yu) kecil melebur menjadi satu ketukan, <ju>. | じ (ji) နဲ့ ゅ (yu) အသေး ပေါင်းရင် တစ်ချက်တည်း <ju> ပါ။
       じょ: じ (ji) and a small ょ (yo) squeeze into one beat, <jo>. | じ (ji) dan ょ (yo) kecil melebur menjadi satu ketukan, <jo>. | じ (ji) နဲ့ ょ (yo) အသေး ပေါင်းရင် တစ်ချက်တည်း <jo> ပါ။
   - title: The last hiragana | Hiragana terakhir | နောက်ဆုံး ဟီရာဂါနာ
-    explain: び and ぴ make the last six blends. Check two things, the mark on the big letter and the size of the small one. After this you can read anything written in everyday hiragana. | び dan ぴ membentuk enam gabungan terakhir. Periksa dua hal, yaitu tanda pada huruf pertama dan ukuran huruf kedua. Sesudah ini Anda bisa membaca semua hiragana sehari-hari. | び နဲ့ ぴ က နောက်ဆုံး ပေါင်းသံ ခြောက်ခုပါ။ “ဗျ”၊ “ပျ” နဲ့ တူပါတယ်။ ရှေ့စာလုံးပေါ်က အမှတ်နဲ့ နောက်စာလုံးရဲ့ အရွယ်ကို ကြည့်ပါ။ ဒါပြီးရင် နေ့စဉ်သုံး ဟီရာဂါနာ အားလုံး ဖတ်နိုင်ပါပြီ။
+    explain: び and ぴ make the last six blends. Check two things, the mark on the big letter and the size of the small one. After this you can read anything written in everyday hiragana. | び dan ぴ membentuk enam gabungan terakhir. Periksa dua hal, yaitu tanda pada huruf pertama dan ukuran huruf kedua. Sesudah ini kamu bisa membaca semua hiragana sehari-hari. | び နဲ့ ぴ က နောက်ဆုံး ပေါင်းသံ ခြောက်ခုပါ။ “ဗျ”၊ “ပျ” နဲ့ တူပါတယ်။ ရှေ့စာလုံးပေါ်က အမှတ်နဲ့ နောက်စာလုံးရဲ့ အရွယ်ကို ကြည့်ပါ။ ဒါပြီးရင် နေ့စဉ်သုံး ဟီရာဂါနာ အားလုံး ဖတ်နိုင်ပါပြီ။
     mistake:
       wrong: びよういん
       right: びょういん
-      why: “Hospital” is byōin, with a small ょ. A big よ sends you to the hair salon. | “Rumah sakit” adalah byōin, dengan ょ kecil. よ besar membawa Anda ke salon. | “ဆေးရုံ” က ょ အသေးနဲ့ byōin ပါ။ よ အကြီးဆိုရင် အလှပြင်ဆိုင် ရောက်သွားပါမယ်။
+      why: “Hospital” is byōin, with a small ょ. A big よ sends you to the hair salon. | “Rumah sakit” adalah byōin, dengan ょ kecil. よ besar membawa kamu ke salon. | “ဆေးရုံ” က ょ အသေးနဲ့ byōin ပါ။ よ အကြီးဆိုရင် အလှပြင်ဆိုင် ရောက်သွားပါမယ်။
     letters:
       びゃ: び (bi) and a small ゃ (ya) squeeze into one beat, <bya>. | び (bi) dan ゃ (ya) kecil melebur menjadi satu ketukan, <bya>. | び (bi) နဲ့ ゃ (ya) အသေး ပေါင်းရင် တစ်ချက်တည်း <bya> ပါ။
       びゅ: び (bi) and a small ゅ (yu) squeeze into one beat, <byu>. | び (bi) dan ゅ (yu) kecil melebur menjadi satu ketukan, <byu>. | び (bi) နဲ့ ゅ (yu) အသေး ပေါင်းရင် တစ်ချက်တည်း <byu> ပါ။
@@ -88,7 +88,7 @@ words:
     - boxed lunch | bekal; nasi kotak | ထမင်းဘူး
     - にく の べんとう を ください。: A boxed lunch with meat, please. | Minta nasi kotak isi daging. | အသားထမင်းဘူး ပေးပါ။
   いただきます:
-    - thank you for the food (before eating) | selamat makan (diucapkan sendiri) | စားပါတော့မယ် (မစားခင်)
+    - thank you for the food (before eating) | selamat makan (diucapkan sebelum makan) | စားပါတော့မယ် (မစားခင်)
     - わあ、 すし です ね。 いただきます=頂きます。: Wow, sushi! Thank you, I'll tuck in. | Wah, sushi, ya. Selamat makan. | ဝါး၊ ဆူရှီပဲ။ စားပါတော့မယ်။
   おちゃ:
     - green tea | teh hijau | ရေနွေးကြမ်း
@@ -98,7 +98,7 @@ words:
     - あっ、 おじいさん、 だいじょうぶ です か。: Oh! Are you all right, sir? | Aduh, Kakek tidak apa-apa? | ဟာ၊ အဘိုး အဆင်ပြေရဲ့လား။
   よろしくおねがいします:
     - I look forward to working with you | mohon bantuannya | ကူညီစောင့်ရှောက်ပေးပါ
-    - ミン です。 よろしくおねがいします。: I'm Min. I look forward to working with you. | Saya Min. Mohon bantuannya. | မင်းပါ။ ကူညီစောင့်ရှောက်ပေးပါ။
+    - ミン です。 よろしくおねがいします。: I'm Min. I look forward to working with you. | Saya Min. Mohon bantuannya. | ကိုမင်းပါ။ ကူညီစောင့်ရှောက်ပေးပါ။
   ちょっと:
     - a little | sedikit; agak | နည်းနည်း
     - これ は ちょっと あまい です。: This is a little sweet. | Ini agak manis. | ဒါ နည်းနည်း ချိုပါတယ်။
@@ -156,7 +156,7 @@ passages:
   fridge-note:
     title: A note on the staff fridge | Pesan di kulkas karyawan | ဝန်ထမ်း ရေခဲသေတ္တာပေါ်က စာ
     lines:
-      - ¶ はじめまして。 ミン です。: Nice to meet you. I am Min. | Salam kenal. Saya Min. | တွေ့ရတာ ဝမ်းသာပါတယ်။ မင်းပါ။
+      - ¶ はじめまして。 ミン です。: Nice to meet you. I am Min. | Salam kenal. Saya Min. | တွေ့ရတာ ဝမ်းသာပါတယ်။ ကိုမင်းပါ။
       - あかい べんとう は わたし の べんとう です。: The red lunch box is mine. | Kotak bekal yang merah milik saya. | ထမင်းဘူး အနီက ကျွန်တော့် ထမင်းဘူးပါ။
       - おちゃ は わたし の じゃありません。 いしかわ さん の です。: The tea is not mine. It is Mr Ishikawa's. | Tehnya bukan milik saya. Itu milik Pak Ishikawa. | ရေနွေးကြမ်းက ကျွန်တော့်ဟာ မဟုတ်ပါဘူး။ ဦးအီရှိကာဝါရဲ့ဟာပါ။
       - ミャンマー の おかし を どうぞ。: Please help yourselves to the sweets from Myanmar. | Silakan ambil kue dari Myanmar. | မြန်မာမုန့် သုံးဆောင်ကြပါ။

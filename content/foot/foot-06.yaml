@@ -1,6 +1,6 @@
 kana:
   - title: A second set of letters | Huruf jenis kedua | ဒုတိယ အက္ခရာစု
-    explain: Katakana has the same sounds as hiragana, drawn with straight lines and sharp corners. It spells words and names from abroad, including yours. Start again with a, i, u, e, o. | Katakana berbunyi sama dengan hiragana, tetapi garisnya lurus dan sudutnya tajam. Huruf ini dipakai untuk kata serapan dan nama asing, termasuk nama Anda. Mulai lagi dari a, i, u, e, o. | ခါတာခါနာက ဟီရာဂါနာနဲ့ အသံတူပြီး မျဉ်းဖြောင့်၊ ထောင့်ချွန်တွေနဲ့ ရေးပါတယ်။ နိုင်ငံခြား စကားလုံးတွေနဲ့ ကိုယ့်နာမည်ကို ဒီစာလုံးနဲ့ ရေးရမှာပါ။ a၊ i၊ u၊ e၊ o က ပြန်စပါမယ်။
+    explain: Katakana has the same sounds as hiragana, drawn with straight lines and sharp corners. It spells words and names from abroad, including yours. Start again with a, i, u, e, o. | Katakana berbunyi sama dengan hiragana, tetapi garisnya lurus dan sudutnya tajam. Huruf ini dipakai untuk kata serapan dan nama asing, termasuk nama kamu. Mulai lagi dari a, i, u, e, o. | ခါတာခါနာက ဟီရာဂါနာနဲ့ အသံတူပြီး မျဉ်းဖြောင့်၊ ထောင့်ချွန်တွေနဲ့ ရေးပါတယ်။ နိုင်ငံခြား စကားလုံးတွေနဲ့ ကိုယ့်နာမည်ကို ဒီစာလုံးနဲ့ ရေးရမှာပါ။ a၊ i၊ u၊ e၊ o က ပြန်စပါမယ်။
     mistake:
       wrong: アいス
       right: アイス
@@ -12,7 +12,7 @@ kana:
       エ: A steel beam seen from its <end>. | Dua rak <etalase> dengan satu tiang di tengah. | <ဧည့်ခန်း> ထဲက ခြေတစ်ချောင်းတည်း စားပွဲပါ။
       オ: A boatman stands with arms wide and one <oar> trailing. | <Orang> merentangkan tangan sambil menendang. | လက်ကားပြီး ခြေတစ်ဖက် ကန်ရင်း <အော်> နေပါတယ်။
   - title: Katakana with k | Katakana dengan k | k သံ ခါတာခါနာ
-    explain: Two of these are old friends. カ is か without its dash, and キ is き without its curve. Take care with ク (ku) and ケ (ke). | Dua di antaranya sudah Anda kenal. カ adalah か tanpa coretan, dan キ adalah き tanpa lengkungan. Hati-hati dengan ク (ku) dan ケ (ke). | နှစ်လုံးက မိတ်ဟောင်းတွေပါ။ カ က အစက်မပါတဲ့ か၊ キ က အကွေးမပါတဲ့ き ပါ။ ク (ku) နဲ့ ケ (ke) ကို သတိထားပါ။
+    explain: Two of these are old friends. カ is か without its dash, and キ is き without its curve. Take care with ク (ku) and ケ (ke). | Dua di antaranya sudah kamu kenal. カ adalah か tanpa coretan, dan キ adalah き tanpa lengkungan. Hati-hati dengan ク (ku) dan ケ (ke). | နှစ်လုံးက မိတ်ဟောင်းတွေပါ။ カ က အစက်မပါတဲ့ か၊ キ က အကွေးမပါတဲ့ き ပါ။ ク (ku) နဲ့ ケ (ke) ကို သတိထားပါ။
     mistake:
       wrong: クーキ
       right: ケーキ
@@ -34,7 +34,7 @@ kana:
       シ: Two pegs fly off as the wind lifts a <sheet> upwards. | Air <siraman> memercik ke atas. Bacalah “syi”. | ရေပိုက်က <ရှီး> ခနဲ အပေါ်ကို ပန်းထွက်ပါတယ်။
       ス: A <sumo> wrestler plants his legs wide. | Pegulat <sumo> memasang kuda-kuda. | <ဆူမို> သမား ခြေကားပြီး ရပ်နေပါတယ်။
       セ: The <settee> of せ, with only one person left on it. | <Sel> seperti せ, dengan satu jeruji dibengkokkan. | せ လိုပါပဲ။ <ဆေး> သောက်ပြီးလို့ ကလေး ထသွားပါပြီ။
-      ソ: One drip and one long pour of <sauce>, both falling. | Setetes dan securah <soda>, keduanya jatuh ke bawah. | <ဆော့စ်> တစ်စက်နဲ့ တစ်တန်း အောက်ကို စီးကျနေပါတယ်။
+      ソ: One drip and one long pour of <sauce>, both falling. | Satu tetes dan satu kucuran <soda>, keduanya jatuh ke bawah. | <ဆော့စ်> တစ်စက်နဲ့ တစ်တန်း အောက်ကို စီးကျနေပါတယ်။
   - title: Katakana with t | Katakana dengan t | t သံ ခါတာခါနာ
     explain: Meet ツ (tsu), the famous twin of シ (shi). Trace the hiragana over them. ツ runs along the top and down like つ, while シ runs down the side and up like し. | Inilah ツ (tsu), kembaran シ (shi). Bayangkan hiragananya di atasnya. ツ bergerak ke kanan lalu turun seperti つ, sedangkan シ turun lalu naik seperti し. | ツ (tsu) က シ (shi) ရဲ့ အမြွှာပါ။ ဟီရာဂါနာနဲ့ ထပ်ကြည့်ပါ။ ツ က つ လို ညာဘက်သွားပြီး ဆင်းပါတယ်။ シ က し လို ဆင်းပြီးမှ ပြန်တက်ပါတယ်။
     mistake:
@@ -44,7 +44,7 @@ kana:
     letters:
       タ: A folded <taco> with one strip of filling inside. | Sebuah <tas> miring dengan satu ritsleting. | <တာယာ> အပိုင်းအစထဲမှာ သံတစ်ချောင်း စူးနေပါတယ်။
       チ: A <chief> in a slanting hat spreads his arms. | Penari <cilik> bertopi miring merentangkan tangan. | ဦးထုပ်စောင်းနဲ့ ကလေးက <ချီ> ပါလို့ လက်ကားပြနေပါတယ်။
-      ツ: A <tsunami> crashes down, with two drops on its crest. | <Tsunami> menghempas turun, dengan dua percikan di puncaknya. | <ဆူနာမီ> လှိုင်း အောက်ကို ရိုက်ချပြီး ထိပ်မှာ ရေနှစ်စက် ပါပါတယ်။
+      ツ: A <tsunami> crashes down, with two drops on its crest. | <Tsunami> mengempas turun, dengan dua percikan di puncaknya. | <ဆူနာမီ> လှိုင်း အောက်ကို ရိုက်ချပြီး ထိပ်မှာ ရေနှစ်စက် ပါပါတယ်။
       テ: A <television> aerial with two bars on a bent pole. | Antena <televisi> dua palang di tiang bengkok. | တန်းနှစ်ခုပါတဲ့ <တယ်လီဖုန်း> တိုင် ယိုင်နေပါတယ်။
       ト: A <torch> sticks out from a wall. | Sebatang <tongkat> dengan satu pegangan di samping. | ပင်စည်မှာ ကိုင်း <တို> လေး တစ်ကိုင်း ထွက်နေပါတယ်။
   - title: The long line | Garis pemanjang | သံရှည်မျဉ်း
@@ -54,7 +54,7 @@ kana:
       right: タクシー
       why: The last vowel of “taxi” is long in Japanese, so it needs the line. | Vokal terakhir “taksi” panjang dalam bahasa Jepang, jadi perlu garis. | ဂျပန်လို “တက္ကစီ” ရဲ့ နောက်ဆုံးသရက ရှည်လို့ မျဉ်း ထည့်ရပါတယ်။
     letters:
-      ー: A rubber band pulled out flat. <Stretch> the vowel with it. | Karet gelang yang direntangkan. <Tarik> vokalnya ikut panjang. | ဆန့်ထားတဲ့ သားရေကွင်းပါ။ သရသံကိုလည်း လိုက် <ဆွဲ> ပါ။
+      ー: A rubber band pulled out flat. <Stretch> the vowel with it. | Karet gelang yang direntangkan. <Tarik> vokalnya agar ikut panjang. | ဆန့်ထားတဲ့ သားရေကွင်းပါ။ သရသံကိုလည်း လိုက် <ဆွဲ> ပါ။
     samples:
       ー: ケーキ
 words:
@@ -143,7 +143,7 @@ passages:
       - ¶ ケン、 たまご と りんご を おねがいします。: Ken, please get eggs and apples. | Ken, tolong belikan telur dan apel. | ကဲန်ရေ၊ ကြက်ဥနဲ့ ပန်းသီး ဝယ်ခဲ့ပေးပါ။
       - あ、 ごめんなさい。 りんご じゃありません。: Oh, sorry. Not apples. | Oh, maaf. Bukan apel. | အော်၊ တောင်းပန်ပါတယ်။ ပန်းသီး မဟုတ်ဘူး။
       - たまご と アイス です。: Eggs and ice cream. | Telur dan es krim. | ကြက်ဥနဲ့ ရေခဲမုန့်ပါ။
-      - アイス は わたし の です よ。: And the ice cream is mine! | Es krimnya punya Nenek, lho. | ရေခဲမုန့်က အဘွားဟာနော်။
+      - アイス は わたし の です よ。: And the ice cream is mine! | Es krimnya punya Nenek, lho. | ရေခဲမုန့်က အဘွားရဲ့ဟာနော်။
     questions:
       - ask: What should Ken buy? | Apa yang harus dibeli Ken? | ကဲန် ဘာဝယ်ရမလဲ။
         right: たまご と アイス

@@ -1,6 +1,6 @@
 kana:
   - title: Katakana with n | Katakana dengan n | n သံ ခါတာခါနာ
-    explain: These are some of the quickest letters to write. ニ is the right half of に, and ノ is a single sweep. With ニ you can now read Ani's name, アニ. | Huruf-huruf ini termasuk yang paling cepat ditulis. ニ adalah bagian kanan に, dan ノ hanya satu sapuan. Kini Anda bisa membaca nama Ani, アニ. | ဒီစာလုံးတွေက ရေးရ မြန်ပါတယ်။ ニ က に ရဲ့ ညာဘက်ခြမ်းဖြစ်ပြီး ノ က တစ်ချက်တည်းပါ။ အာနီရဲ့ နာမည် アニ ကို ဖတ်နိုင်ပါပြီ။
+    explain: These are some of the quickest letters to write. ニ is the right half of に, and ノ is a single sweep. With ニ you can now read Ani's name, アニ. | Huruf-huruf ini termasuk yang paling cepat ditulis. ニ adalah bagian kanan に, dan ノ hanya satu sapuan. Kini kamu bisa membaca nama Ani, アニ. | ဒီစာလုံးတွေက ရေးရ မြန်ပါတယ်။ ニ က に ရဲ့ ညာဘက်ခြမ်းဖြစ်ပြီး ノ က တစ်ချက်တည်းပါ။ အာနီရဲ့ နာမည် アニ ကို ဖတ်နိုင်ပါပြီ။
     mistake:
       wrong: アイヌ
       right: アイス
@@ -61,7 +61,7 @@ words:
     - note; memo | catatan; memo | မှတ်စုတို
     - それ は いしかわ さん の メモ です。: That is Mr Ishikawa's note. | Itu catatan Pak Ishikawa. | အဲဒါ ဦးအီရှိကာဝါရဲ့ မှတ်စုတိုပါ။
   どうも:
-    - thanks; very much | makasih; banyak-banyak | ကျေးဇူးပါ; အများကြီး
+    - thanks; very much | makasih; sungguh | ကျေးဇူးပါ; အများကြီး
     - どうも ありがとうございます。: Thank you very much. | Terima kasih banyak. | ကျေးဇူး အများကြီး တင်ပါတယ်။
   スマホ:
     - smartphone | ponsel pintar | စမတ်ဖုန်း
@@ -99,7 +99,7 @@ grammar:
           も セーター: も follows the thing that is added. | も mengikuti benda yang ditambahkan. | も က ထပ်ပေါင်းတဲ့ ပစ္စည်းနောက်မှာ လိုက်ပါတယ်။
           セーター を も: This sentence has no need of を. Use も alone. | Kalimat ini tidak perlu を. Pakai も saja. | ဒီဝါကျမှာ を မလိုပါဘူး။ も တစ်ခုတည်း သုံးပါ။
       - choose:
-          ここ <も> ミン さん の へや じゃありません。: This is not Min's room either. | Ini juga bukan kamar Min. | ဒီနေရာလည်း မင်းရဲ့ အခန်း မဟုတ်ပါဘူး။
+          ここ <も> ミン さん の へや じゃありません。: This is not Min's room either. | Ini juga bukan kamar Min. | ဒီနေရာလည်း ကိုမင်းရဲ့ အခန်း မဟုတ်ပါဘူး။
         wrong:
           は: は gives a plain “is not”, without “either”. | は hanya berarti “bukan”, tanpa “juga”. | は ဆိုရင် “မဟုတ်ပါဘူး” ပဲ ဖြစ်ပြီး “လည်း” မပါပါဘူး။
           を: を does not go with じゃありません. | を tidak dipakai dengan じゃありません. | を ကို じゃありません နဲ့ မတွဲပါဘူး။
@@ -121,7 +121,7 @@ passages:
       - ¶ アニ さん、 おはようございます。 もり です。: Good morning, Ani. This is Mori. | Selamat pagi, Ani. Ini Mori. | အာနီရေ၊ မင်္ဂလာ နံနက်ခင်းပါ။ မိုရိပါ။
       - マスク は アニ さん の です。 ノート も どうぞ。: The mask is yours. Please take the notebook too. | Maskernya untuk Ani. Silakan ambil buku tulisnya juga. | နှာခေါင်းစည်းက အာနီ့ဟာပါ။ မှတ်စုစာအုပ်လည်း ယူပါ။
       - あかい スマホ は さくらホーム の です。: The red phone belongs to Sakura Home. | Ponsel merah itu milik Panti Sakura. | ဖုန်းအနီက ဆာကူရာ ဘိုးဘွားရိပ်သာရဲ့ဟာပါ။
-      - コーヒー は わたし の です！: The coffee is mine! | Kopinya punya saya! | ကော်ဖီက ကျွန်မဟာပါ။
+      - コーヒー は わたし の です！: The coffee is mine! | Kopinya punya saya! | ကော်ဖီက ကျွန်မရဲ့ဟာပါ။
     questions:
       - ask: What is for Ani to keep? | Apa yang diberikan kepada Ani? | အာနီ့ကို ပေးတာက ဘာတွေလဲ။
         right: マスク と ノート
@@ -140,13 +140,13 @@ dialogues:
     title: Once more, please | Tolong sekali lagi | နောက်တစ်ခေါက် ပြောပေးပါ
     scene: factory
     lines:
-      - (woman) ミン さん、 ナイフ と たまご を おねがいします。: Min, a knife and the eggs, please. | Min, tolong pisau dan telurnya. | မင်းရေ၊ ဓားနဲ့ ကြက်ဥ ယူပေးပါ။
+      - (woman) ミン さん、 ナイフ と たまご を おねがいします。: Min, a knife and the eggs, please. | Min, tolong pisau dan telurnya. | ကိုမင်းရေ၊ ဓားနဲ့ ကြက်ဥ ယူပေးပါ။
       - (min) すみません。 ナイフ と、 ええと、 もういちど おねがいします。: Sorry. A knife and, er… once more, please. | Maaf. Pisau dan, hmm, tolong sekali lagi. | အားနာပါတယ်။ ဓားနဲ့၊ အဲ… နောက်တစ်ခေါက် ပြောပေးပါ။
       - (woman) たまご です。 あ、 にく も おねがいします。: Eggs. Oh, and the meat too, please. | Telur. Oh, tolong dagingnya juga. | ကြက်ဥပါ။ အော်၊ အသားလည်း ယူပေးပါ။
       - (min) はい、 どうぞ。 ナイフ と たまご と にく です。: Here you are. A knife, eggs and meat. | Ini, silakan. Pisau, telur, dan daging. | ဟုတ်ကဲ့၊ ယူပါ။ ဓားရယ်၊ ကြက်ဥရယ်၊ အသားရယ်ပါ။
       - (woman) どうも ありがとう。 いい です ね！: Thanks a lot. Nicely done! | Terima kasih banyak. Bagus! | ကျေးဇူး အများကြီးပဲ။ ကောင်းတယ်။
     questions:
-      - ask: Which word does Min miss the first time? | Kata apa yang awalnya tidak ditangkap Min? | ပထမတစ်ခေါက်မှာ မင်း ဘယ်စကားလုံးကို မကြားလိုက်တာလဲ။
+      - ask: Which word does Min miss the first time? | Kata apa yang awalnya tidak ditangkap Min? | ပထမတစ်ခေါက်မှာ ကိုမင်း ဘယ်စကားလုံးကို မကြားလိုက်တာလဲ။
         right: たまご
         wrong:
           - ナイフ

@@ -19,10 +19,10 @@ kana:
       ラ: A lid hovers over half a bowl of <ramen>. | Tutup <rantang> terangkat di atas wadahnya. | <ရာဘာ> စေးခံခွက်ပေါ်မှာ အဖုံး ဟနေပါတယ်။
       リ: The two <reeds> of り, standing straighter. | Dua <rintik> hujan seperti り, tetapi lebih lurus. | り လိုပဲ <ရီမု> နှစ်ခုပါ။ ပိုဖြောင့်ပါတယ်။
       ル: Two <roots> spread out, and one turns up at the tip. | Dua helai <rumput>, yang kanan patah mencuat. | <ရုရှား> အကသမားက ခြေတစ်ဖက် ကန်မြှောက်လိုက်ပါတယ်။
-      レ: A big tick to show that you are <ready>. | Tanda centang pada <resep> dokter. | <ရယ်ဒီ> ဖြစ်ပြီလို့ အမှန်ခြစ် ခြစ်လိုက်တာပါ။
+      レ: A big tick to show that you are <ready>. | Tanda centang pada <rekening> yang sudah lunas. | <ရယ်ဒီ> ဖြစ်ပြီလို့ အမှန်ခြစ် ခြစ်လိုက်တာပါ။
       ロ: The square head of a <robot>. | Sepotong <roti> tawar yang persegi. | <ရိုဘော့> ရဲ့ လေးထောင့် ခေါင်းပါ။
   - title: The last basic katakana | Katakana dasar terakhir | နောက်ဆုံး အခြေခံ ခါတာခါနာ
-    explain: ワ is wa, ン is n, and you will hardly ever see ヲ (o). ン sweeps up like シ, while its twin ソ (so) falls like ツ. Now you can read Min's name, ミン. | ワ dibaca wa, ン dibaca n, dan ヲ (o) hampir tidak pernah dipakai. ン naik seperti シ, sedangkan kembarannya ソ (so) turun seperti ツ. Kini Anda bisa membaca nama Min, ミン. | ワ က wa၊ ン က n ပါ။ ヲ (o) ကိုတော့ တွေ့ရခဲပါတယ်။ ン က シ လို အပေါ်တက်ပြီး အမြွှာ ソ (so) က ツ လို အောက်ဆင်းပါတယ်။ မင်းရဲ့ နာမည် ミン ကို ဖတ်နိုင်ပါပြီ။
+    explain: ワ is wa, ン is n, and you will hardly ever see ヲ (o). ン sweeps up like シ, while its twin ソ (so) falls like ツ. Now you can read Min's name, ミン. | ワ dibaca wa, ン dibaca n, dan ヲ (o) hampir tidak pernah dipakai. ン naik seperti シ, sedangkan kembarannya ソ (so) turun seperti ツ. Kini kamu bisa membaca nama Min, ミン. | ワ က wa၊ ン က n ပါ။ ヲ (o) ကိုတော့ တွေ့ရခဲပါတယ်။ ン က シ လို အပေါ်တက်ပြီး အမြွှာ ソ (so) က ツ လို အောက်ဆင်းပါတယ်။ ကိုမင်းရဲ့ နာမည် ミン ကို ဖတ်နိုင်ပါပြီ။
     mistake:
       wrong: ラーメソ
       right: ラーメン
@@ -93,7 +93,7 @@ dialogues:
       - (min) あっ、 ごめんなさい。 レストラン は どこ です か。: Oh, sorry! Where is the restaurant? | Aduh, maaf. Restorannya di mana? | ဟာ၊ တောင်းပန်ပါတယ်။ စားသောက်ဆိုင် ဘယ်မှာလဲ။
       - (woman) あそこ です。 あそこ の カレー も おいしい です よ。: Over there. Their curry is good too. | Di sana. Kari di sana juga enak, lho. | ဟိုမှာပါ။ ဟိုဆိုင်က ကာရီလည်း ကောင်းတယ်ရှင့်။
     questions:
-      - ask: Where has Min walked in? | Min masuk ke mana? | မင်း ဘယ်ထဲ ဝင်မိတာလဲ။
+      - ask: What kind of place has Min walked into? | Min masuk ke mana? | ကိုမင်း ဘယ်ထဲ ဝင်မိတာလဲ။
         right: ホテル
         wrong:
           - レストラン

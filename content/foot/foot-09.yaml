@@ -1,6 +1,6 @@
 kana:
   - title: Katakana with g and z | Katakana dengan g dan z | g၊ z သံ ခါတာခါနာ
-    explain: The two ticks work just as they do in hiragana, turning k into g and s into z. Hide the ticks with a finger, read the letter you know, then switch your voice on. | Dua coretan bekerja seperti pada hiragana, mengubah k menjadi g dan s menjadi z. Tutup coretannya dengan jari, baca huruf yang sudah Anda kenal, lalu ubah bunyinya. | အစက်နှစ်စက်က ဟီရာဂါနာမှာလိုပဲ k ကို g၊ s ကို z ဖြစ်စေပါတယ်။ အစက်ကို လက်နဲ့ ဖုံးပြီး သိပြီးသား စာလုံးကို ဖတ်ပါ။ ပြီးမှ အသံ ပြောင်းပါ။
+    explain: The two ticks work just as they do in hiragana, turning k into g and s into z. Hide the ticks with a finger, read the letter you know, then switch your voice on. | Dua coretan bekerja seperti pada hiragana, mengubah k menjadi g dan s menjadi z. Tutup coretannya dengan jari, baca huruf yang sudah kamu kenal, lalu ubah bunyinya. | အစက်နှစ်စက်က ဟီရာဂါနာမှာလိုပဲ k ကို g၊ s ကို z ဖြစ်စေပါတယ်။ အစက်ကို လက်နဲ့ ဖုံးပြီး သိပြီးသား စာလုံးကို ဖတ်ပါ။ ပြီးမှ အသံ ပြောင်းပါ။
     mistake:
       wrong: ヤンコン
       right: ヤンゴン
@@ -17,7 +17,7 @@ kana:
       ゼ: セ (se) with two ticks says <ze>, just like ぜ. | セ (se) dengan dua coretan menjadi <ze>, sama seperti ぜ. | セ (se) မှာ အစက်နှစ်စက် ထည့်ရင် ぜ လိုပဲ <ze> ဖြစ်ပါတယ်။
       ゾ: ソ (so) with two ticks says <zo>, just like ぞ. | ソ (so) dengan dua coretan menjadi <zo>, sama seperti ぞ. | ソ (so) မှာ အစက်နှစ်စက် ထည့်ရင် ぞ လိုပဲ <zo> ဖြစ်ပါတယ်။
   - title: Katakana with d and b | Katakana dengan d dan b | d၊ b သံ ခါတာခါနာ
-    explain: Ticks turn t into d and h into b. The b row usually stands in for a foreign v as well. You can now read Ani's home town, バンドン (Bandon). | Coretan mengubah t menjadi d dan h menjadi b. Baris b biasanya juga menggantikan v dalam kata asing. Kini Anda bisa membaca kota asal Ani, バンドン (Bandon), yaitu Bandung. | အစက်က t ကို d၊ h ကို b ဖြစ်စေပါတယ်။ မြန်မာလိုပဲ နိုင်ငံခြား v သံကို b အတန်းနဲ့ ရေးလေ့ရှိပါတယ်။ မင်းရဲ့ ဇာတိ マンダレー (Mandarē) မန္တလေးကို ဖတ်နိုင်ပါပြီ။
+    explain: Ticks turn t into d and h into b. The b row usually stands in for a foreign v as well. You can now read Ani's home town, バンドン (Bandon). | Coretan mengubah t menjadi d dan h menjadi b. Baris b biasanya juga menggantikan v dalam kata asing. Kini kamu bisa membaca kota asal Ani, バンドン (Bandon), yaitu Bandung. | အစက်က t ကို d၊ h ကို b ဖြစ်စေပါတယ်။ မြန်မာလိုပဲ နိုင်ငံခြား v သံကို b အတန်းနဲ့ ရေးလေ့ရှိပါတယ်။ ကိုမင်းရဲ့ ဇာတိ マンダレー (Mandarē) မန္တလေးကို ဖတ်နိုင်ပါပြီ။
     mistake:
       wrong: コンヒニ
       right: コンビニ
@@ -38,7 +38,7 @@ kana:
     mistake:
       wrong: バン
       right: パン
-      why: “Bread” is pan, with a bubble. With ticks, you have ordered a van. | “Roti” adalah pan, dengan gelembung. Dengan coretan, yang Anda pesan mobil van. | “ပေါင်မုန့်” က စက်ဝိုင်းပါတဲ့ pan ပါ။ အစက်နဲ့ဆို ဗင်ကား မှာသလို ဖြစ်သွားပါတယ်။
+      why: “Bread” is pan, with a bubble. With ticks, you have ordered a van. | “Roti” adalah pan, dengan gelembung. Dengan coretan, yang kamu pesan mobil van. | “ပေါင်မုန့်” က စက်ဝိုင်းပါတဲ့ pan ပါ။ အစက်နဲ့ဆို ဗင်ကား မှာသလို ဖြစ်သွားပါတယ်။
     letters:
       パ: ハ (ha) with a bubble pops into <pa>, just like ぱ. | ハ (ha) dengan gelembung menjadi <pa>, sama seperti ぱ. | ハ (ha) မှာ စက်ဝိုင်းလေး ထည့်ရင် ぱ လိုပဲ <pa> ဖြစ်ပါတယ်။
       ピ: ヒ (hi) with a bubble pops into <pi>, just like ぴ. | ヒ (hi) dengan gelembung menjadi <pi>, sama seperti ぴ. | ヒ (hi) မှာ စက်ဝိုင်းလေး ထည့်ရင် ぴ လိုပဲ <pi> ဖြစ်ပါတယ်။
@@ -50,7 +50,7 @@ kana:
     mistake:
       wrong: サカー
       right: サッカー
-      why: “Football” has four beats. Leave out ッ and one is lost. | “Sepak bola” punya empat ketukan. Tanpa ッ, satu ketukan hilang. | “ဘောလုံး” မှာ လေးချက် ရှိပါတယ်။ ッ ကျန်ခဲ့ရင် တစ်ချက် လျော့သွားပါတယ်။
+      why: サッカー, “football”, has four beats. Leave out ッ and one is lost. | サッカー, “sepak bola”, punya empat ketukan. Tanpa ッ, satu ketukan hilang. | サッカー “ဘောလုံး” မှာ လေးချက် ရှိပါတယ်။ ッ ကျန်ခဲ့ရင် တစ်ချက် လျော့သွားပါတယ်။
     letters:
       ッ: A tiny ツ (tsu), like a face caught mid-hiccup. <Stop> for one beat. | ツ (tsu) mungil, seperti wajah yang sedang cegukan. <Tahan> satu ketukan. | ツ (tsu) အသေးလေးက ကြို့ထိုးနေတဲ့ မျက်နှာလိုပါပဲ။ တစ်ချက် <ရပ်> ပါ။
     samples:
@@ -82,20 +82,20 @@ words:
     - あれ は りんご の 木[き] です。: That is an apple tree. | Itu pohon apel. | ဟိုဟာ ပန်းသီးပင်ပါ။
   サッカー:
     - football (soccer) | sepak bola | ဘောလုံးအားကစား
-    - ミン さん、 サッカー は すき です か。: Min, do you like football? | Min, apakah kamu suka sepak bola? | မင်းရေ၊ ဘောလုံး ကြိုက်လား။
+    - ミン さん、 サッカー は すき です か。: Min, do you like football? | Min, apakah kamu suka sepak bola? | ကိုမင်းရေ၊ ဘောလုံး ကြိုက်လား။
   すごい:
     - amazing | hebat | အံ့မခန်းသော
     - わあ、 すごい カメラ です ね。: Wow, what an amazing camera! | Wah, kameranya hebat, ya. | ဝါး၊ အံ့မခန်း ကင်မရာပဲနော်။
 kanji:
   山:
     - mountain | gunung | တောင်
-    - Your first kanji is a picture. Three peaks rise from the ground, and the tallest, in the middle, is the <mountain> you are climbing. | Kanji pertama Anda adalah sebuah gambar. Tiga puncak menjulang, dan yang tertinggi di tengah adalah <gunung> yang sedang Anda daki. | ပထမဆုံး ခန်းဂျီးက ရုပ်ပုံပါ။ ထိပ်သုံးခုထဲမှာ အလယ်က အမြင့်ဆုံးဟာ ကိုယ်တက်နေတဲ့ <တောင်> ပါ။
+    - Your first kanji is a picture. Three peaks rise from the ground, and the tallest, in the middle, is the <mountain> you are climbing. | Kanji pertamamu adalah sebuah gambar. Tiga puncak menjulang, dan yang tertinggi di tengah adalah <gunung> yang sedang kamu daki. | ပထမဆုံး ခန်းဂျီးက ရုပ်ပုံပါ။ ထိပ်သုံးခုထဲမှာ အလယ်က အမြင့်ဆုံးဟာ ကိုယ်တက်နေတဲ့ <တောင်> ပါ။
   川:
     - river | sungai | မြစ်
     - Two long banks, with a current running between them, make a <river>. | Dua tepian panjang dengan arus di tengahnya membentuk <sungai>. | ကမ်းနှစ်ဖက်ကြားမှာ ရေစီးကြောင်း တစ်ကြောင်း စီးနေတာက <မြစ်> ပါ။
   水:
     - water | air | ရေ
-    - A stream falls straight down and splashes to left and right. You are soaked with <water>. | Pancuran jatuh lurus lalu memercik ke kiri dan kanan. Anda basah kena <air>. | အပေါ်က တည့်တည့် ကျလာပြီး ဘယ်ညာ စဉ်ထွက်နေတာက <ရေ> ပါ။
+    - A stream falls straight down and splashes to left and right. You are soaked with <water>. | Pancuran jatuh lurus lalu memercik ke kiri dan kanan. Kamu basah kena <air>. | အပေါ်က တည့်တည့် ကျလာပြီး ဘယ်ညာ စဉ်ထွက်နေတာက <ရေ> ပါ။
   木:
     - tree | pohon | သစ်ပင်
     - A straight trunk, one wide branch and two spreading roots make a <tree>. | Batang tegak, dahan melebar, dan dua akar menjalar membentuk <pohon>. | ပင်စည် ဖြောင့်ဖြောင့်၊ ကိုင်း ကားကားနဲ့ အမြစ်နှစ်ခွ ပါတာက <သစ်ပင်> ပါ။

@@ -36,7 +36,7 @@ kana:
     mistake:
       wrong: シュース
       right: ジュース
-      why: “Juice” needs ticks on シ. Its own two dashes do not count. | “Jus” memerlukan dua coretan pada シ. Dua garis pendek miliknya tidak dihitung. | “ဖျော်ရည်” အတွက် シ မှာ အစက်နှစ်စက် ထပ်ထည့်ရပါတယ်။ သူ့မူလ အစက်တွေ မပါဝင်ပါဘူး။
+      why: “Juice” needs ticks on シ. Its own two dashes do not count. | “Jus” memerlukan dua coretan pada シ. Dua garis pendek miliknya tidak dihitung. | “ဖျော်ရည်” အတွက် シ မှာ အစက်နှစ်စက် ထပ်ထည့်ရပါတယ်။ သူ့မူလ အစက်တွေကို ထည့်မတွက်ပါဘူး။
     letters:
       リャ: リ (ri) and a small ャ (ya) make <rya>, just like りゃ. | リ (ri) dan ャ (ya) kecil menjadi <rya>, sama seperti りゃ. | リ (ri) နဲ့ ャ (ya) အသေး ပေါင်းရင် りゃ လိုပဲ <rya> ပါ။
       リュ: リ (ri) and a small ュ (yu) make <ryu>, just like りゅ. | リ (ri) dan ュ (yu) kecil menjadi <ryu>, sama seperti りゅ. | リ (ri) နဲ့ ュ (yu) အသေး ပေါင်းရင် りゅ လိုပဲ <ryu> ပါ။
@@ -75,7 +75,7 @@ kana:
       ディ: デ (de) with a small ィ is di, as in <deep>. | デ (de) dengan ィ kecil menjadi di, seperti dalam <dinding>. | デ (de) နဲ့ ィ အသေးက <ဒီဇိုင်း> ရဲ့ အစ di ပါ။
       トゥ: ト (to) with a small ゥ is tu, as in <two>. | ト (to) dengan ゥ kecil menjadi tu, seperti dalam <tujuh>. | ト (to) နဲ့ ゥ အသေးက <တူ> လို tu ပါ။
   - title: The very last kana | Kana paling akhir | နောက်ဆုံး ခါနာ
-    explain: Small vowels also make she, je, che, wi, we and wo. ヴ spells a foreign v, though most people say it as b. That is every kana you need. Look back at how far you have climbed! | Vokal kecil juga membentuk she, je, che, wi, we, dan wo. ヴ menuliskan v asing, walau biasanya diucapkan b. Lengkap sudah kana yang Anda perlukan. Lihatlah betapa jauh Anda sudah mendaki! | သရအသေးနဲ့ she၊ je၊ che၊ wi၊ we၊ wo လည်း ရပါတယ်။ ヴ က နိုင်ငံခြား v သံအတွက်ပေမဲ့ အများစုက b လို့ပဲ ဆိုပါတယ်။ လိုအပ်တဲ့ ခါနာ အားလုံး ပြည့်ပါပြီ။ ဘယ်လောက် တက်လာခဲ့ပြီလဲ ပြန်ကြည့်ပါဦး။
+    explain: Small vowels also make she, je, che, wi, we and wo. ヴ spells a foreign v, though most people say it as b. That is every kana you need. Look back at how far you have climbed! | Vokal kecil juga membentuk she, je, che, wi, we, dan wo. ヴ menuliskan v asing, walau biasanya diucapkan b. Lengkap sudah kana yang kamu perlukan. Lihatlah betapa jauh kamu sudah mendaki! | သရအသေးနဲ့ she၊ je၊ che၊ wi၊ we၊ wo လည်း ရပါတယ်။ ヴ က နိုင်ငံခြား v သံအတွက်ပေမဲ့ အများစုက b လို့ပဲ ဆိုပါတယ်။ လိုအပ်တဲ့ ခါနာ အားလုံး ပြည့်ပါပြီ။ ဘယ်လောက် တက်လာခဲ့ပြီလဲ ပြန်ကြည့်ပါဦး။
     mistake:
       wrong: チエック
       right: チェック
@@ -131,7 +131,7 @@ kanji:
     - Make <one> cut low on a <tree>, turn its wood into paper, and you have a <book>. | Buat <satu> tebasan di pangkal <pohon>, olah kayunya menjadi kertas, jadilah <buku>. | <သစ်ပင်> ခြေရင်းကို <တစ်> ချက် ခုတ်ပြီး စက္ကူလုပ်လိုက်ရင် <စာအုပ်> ရပါတယ်။
   大:
     - big | besar | ကြီး
-    - A fisherman plants his feet and flings his arms wide. The one that got away was this <big>! | Pemancing berdiri mengangkang dan merentangkan tangan. Ikan yang lolos tadi se-<besar> ini! | ငါးမျှားသမားက ခြေကား လက်ကားပြီး ပြနေပါတယ်။ လွတ်သွားတဲ့ ငါးက ဒီလောက် <ကြီး> တာတဲ့။
+    - A fisherman plants his feet and flings his arms wide. The one that got away was this <big>! | Pemancing berdiri mengangkang dan merentangkan tangan. Ikan yang lolos tadi se<besar> ini! | ငါးမျှားသမားက ခြေကား လက်ကားပြီး ပြနေပါတယ်။ လွတ်သွားတဲ့ ငါးက ဒီလောက် <ကြီး> တာတဲ့။
   口:
     - mouth | mulut | ပါးစပ်
     - Opened so wide for a rice ball that it has corners, this is a <mouth>. | Dibuka begitu lebar untuk nasi kepal sampai berbentuk kotak, itulah <mulut>. | ထမင်းဆုပ် ဝင်အောင် လေးထောင့်ဖြစ်တဲ့အထိ ဟထားတဲ့ <ပါးစပ်> ပါ။
@@ -139,7 +139,7 @@ passages:
   party-menu:
     title: The welcome party's menu | Menu pesta penyambutan | ကြိုဆိုပွဲ မီနူး
     lines:
-      - ¶ アニ さん と ミン さん の パーティー の メニュー です。: This is the menu for Ani and Min's party. | Ini menu pesta untuk Ani dan Min. | အာနီနဲ့ မင်းအတွက် ပါတီပွဲ မီနူးပါ။
+      - ¶ アニ さん と ミン さん の パーティー の メニュー です。: This is the menu for Ani and Min's party. | Ini menu pesta untuk Ani dan Min. | အာနီနဲ့ ကိုမင်းအတွက် ပါတီပွဲ မီနူးပါ။
       - 日本[にほん] の すし と、 ミャンマー の カレー です。: Sushi from Japan and curry from Myanmar. | Sushi Jepang dan kari Myanmar. | ဂျပန် ဆူရှီနဲ့ မြန်မာဟင်းပါ။
       - インドネシア の コーヒー と、 大[おお]きい ケーキ も どうぞ。: Have some Indonesian coffee and the big cake too. | Silakan juga kopi Indonesia dan kue tar yang besar. | အင်ဒိုနီးရှား ကော်ဖီနဲ့ ကိတ်မုန့်ကြီးလည်း သုံးဆောင်ပါ။
       - モチ、 すし は あなた の じゃありません よ。: Mochi, the sushi is not yours! | Mochi, sushinya bukan punyamu, lho. | မိုချီ၊ ဆူရှီက နင့်ဟာ မဟုတ်ဘူးနော်။
@@ -164,7 +164,7 @@ dialogues:
       - (min) アニ さん、 ジュース を どうぞ。: Have some juice, Ani. | Ani, silakan jusnya. | အာနီ၊ ဖျော်ရည် ယူပါ။
       - (ani) ありがとう。 わあ、 大[おお]きい 月[つき] です ね。: Thanks. Wow, what a big moon! | Makasih. Wah, bulannya besar, ya. | ကျေးဇူးပဲ။ ဝါး၊ လကြီးက ကြီးလိုက်တာနော်။
       - (min) ふじさん も きれい です。 あ、 これ も どうぞ。 ふじさん の 本[ほん] です。: Fuji is beautiful too. Oh, this is for you as well. It's a book about Fuji. | Gunung Fuji juga indah. Oh, ini juga untukmu. Buku tentang Fuji. | ဖူဂျီတောင်လည်း လှတယ်။ အော်၊ ဒါလည်း ယူပါ။ ဖူဂျီတောင်အကြောင်း စာအုပ်ပါ။
-      - (ani) すごい！ ミン さん、 どうも ありがとう。: Amazing! Thank you so much, Min. | Hebat! Terima kasih banyak, Min. | အံ့မခန်းပဲ။ မင်းရေ၊ ကျေးဇူး အများကြီးပဲ။
+      - (ani) すごい！ ミン さん、 どうも ありがとう。: Amazing! Thank you so much, Min. | Hebat! Terima kasih banyak, Min. | အံ့မခန်းပဲ။ ကိုမင်းရေ၊ ကျေးဇူး အများကြီးပဲ။
       - (min) じゃあ、 日本[にほん] と ふじさん に、 かんぱい！: Well then, to Japan and to Fuji. Cheers! | Kalau begitu, untuk Jepang dan Gunung Fuji, bersulang! | ကဲ၊ ဂျပန်နဲ့ ဖူဂျီတောင်အတွက် ချီးယားစ်။
     questions:
       - ask: What does Ani say is big? | Apa yang kata Ani besar? | အာနီက ဘာကို ကြီးတယ်လို့ ပြောလဲ။
@@ -173,7 +173,7 @@ dialogues:
           - The mountain | Gunung | တောင်
           - The book | Buku | စာအုပ်
         evidence: 2
-      - ask: What does Min give Ani? | Apa yang diberikan Min kepada Ani? | မင်းက အာနီကို ဘာပေးလဲ။
+      - ask: What does Min give Ani? | Apa yang diberikan Min kepada Ani? | ကိုမင်းက အာနီကို ဘာပေးလဲ။
         right: ジュース と 本[ほん]
         wrong:
           - ジュース と ケーキ
