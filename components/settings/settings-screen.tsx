@@ -12,6 +12,7 @@ import { Group, Row, Section } from "@/components/ui/section";
 import { ConfirmSheet, Sheet } from "@/components/ui/sheet";
 import { useTranslate } from "@/hooks/use-translate";
 import { LANGUAGE_NAMES } from "@/lib/i18n";
+import { changeToday } from "@/stores/learner";
 import { useSession } from "@/stores/session";
 import { DEFAULT_PROFILE, saveProfile, useSettings } from "@/stores/settings";
 import { useSync } from "@/stores/sync";
@@ -24,6 +25,13 @@ export function SettingsScreen() {
   const pending = useSync((state) => state.pending);
   const [sheet, setSheet] = useState<"minutes" | "language" | "signOut">();
   const close = () => setSheet(undefined);
+
+  function chooseMinutes(dailyMinutes: number) {
+    if (!saveProfile({ dailyMinutes })) return;
+    // Today may have a length of its own, which would hide the change until tomorrow.
+    changeToday({ minutes: dailyMinutes });
+    close();
+  }
 
   async function leave() {
     if (pending > 0) await useSync.getState().syncNow();
@@ -68,11 +76,7 @@ export function SettingsScreen() {
 
       {sheet === "minutes" && (
         <Sheet title={t("settings.minutes")} onClose={close}>
-          <MinuteChoices
-            label={t("settings.minutes")}
-            value={profile.dailyMinutes}
-            onChange={(dailyMinutes) => saveProfile({ dailyMinutes }) && close()}
-          />
+          <MinuteChoices label={t("settings.minutes")} value={profile.dailyMinutes} onChange={chooseMinutes} />
         </Sheet>
       )}
       {sheet === "language" && (
