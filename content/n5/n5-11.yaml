@@ -7,7 +7,7 @@ words:
     - 明日[あした] は 母[はは] の 誕生日[たんじょうび] です。: Tomorrow is my mother's birthday. | Besok ulang tahun ibu saya. | မနက်ဖြန် အမေ့မွေးနေ့ပါ။
   あげる:
     - to give (to others) | memberi (orang lain) | ပေးတယ် (သူများကို)
-    - この りんご、 一[ひと]つ あげます。: I'll give you one of these apples. | Apel ini saya beri satu. | ဒီပန်းသီး တစ်လုံး ပေးမယ်။
+    - この りんご、 一[ひと]つ あげます。: I'll give you one of these apples. | Saya beri Anda satu apel ini. | ဒီပန်းသီး တစ်လုံး ပေးမယ်။
   花:
     - flower | bunga | ပန်း
     - テーブル に あかい 花[はな] を 置[お]きました。: I put red flowers on the table. | Saya menaruh bunga merah di meja. | စားပွဲပေါ် ပန်းအနီ တင်ခဲ့ပါတယ်။
@@ -70,7 +70,7 @@ words:
     - 誕生日[たんじょうび] の プレゼント は 何[なに] が いい です か。: What would you like as a birthday present? | Mau hadiah ulang tahun apa? | မွေးနေ့လက်ဆောင် ဘာလိုချင်လဲ။
   おめでとう:
     - congratulations | selamat | ဂုဏ်ယူပါတယ်
-    - エマ さん、 誕生日[たんじょうび] おめでとう！: Happy birthday, Emma! | Selamat ulang tahun, Emma! | အမ်မာဆန်း၊ ပျော်ရွှင်စရာ မွေးနေ့ပါ။
+    - エマ さん、 誕生日[たんじょうび] おめでとう！: Happy birthday, Emma! | Selamat ulang tahun, Emma! | အမ်မာဆန်း၊ ပျော်ရွှင်စရာ မွေးနေ့ ဖြစ်ပါစေ။
   〜年:
     - years | tahun | နှစ်
     - 大学[だいがく] で 三年[さんねん] 勉強[べんきょう]しました。: I studied at university for three years. | Saya kuliah selama tiga tahun. | တက္ကသိုလ်မှာ သုံးနှစ် သင်ခဲ့ပါတယ်။
@@ -112,7 +112,7 @@ words:
     - 去年[きょねん] の 十月[じゅうがつ] に 日本[にほん] へ 来[き]ました。: I came to Japan last October. | Saya datang ke Jepang Oktober tahun lalu. | မနှစ်က အောက်တိုဘာမှာ ဂျပန် လာခဲ့ပါတယ်။
   女の子:
     - girl | anak perempuan | မိန်းကလေး
-    - あの 小[ちい]さい 女[おんな]の子[こ] は 五歳[ごさい] です。: That little girl is five. | Anak perempuan kecil itu berumur lima tahun. | ဟိုမိန်းကလေးလေးက ငါးနှစ်ပါ။
+    - あの 小[ちい]さい 女[おんな]の子[こ] は 五歳[ごさい] です。: That little girl is five. | Anak perempuan kecil itu berumur lima tahun. | ဟိုကလေးမလေးက ငါးနှစ်ပါ။
   ハンカチ:
     - handkerchief | saputangan | လက်ကိုင်ပဝါ
     - 手[て] を 洗[あら]って、 ハンカチ を 使[つか]います。: I wash my hands and use a handkerchief. | Saya mencuci tangan, lalu memakai saputangan. | လက်ဆေးပြီး လက်ကိုင်ပဝါ သုံးပါတယ်။
@@ -209,7 +209,7 @@ grammar:
     slip: particle
     examples:
       - 父[ちち] に カメラ を <もらいました>。: I got a camera from my father. | Saya mendapat kamera dari ayah. | အဖေ့ဆီက ကင်မရာ ရခဲ့ပါတယ်။
-      - 銀行[ぎんこう] から カレンダー を <もらいました>。: I got a calendar from the bank. | Saya mendapat kalender dari bank. | ဘဏ်က ပြက္ခဒိန် ရခဲ့ပါတယ်။
+      - 銀行[ぎんこう] から カレンダー を <もらいました>。: I got a calendar from the bank. | Saya mendapat kalender dari bank. | ဘဏ်ကနေ ပြက္ခဒိန် ရခဲ့ပါတယ်။
       - これ、 <もらって> も いい です か。: May I have this? | Ini boleh saya ambil? | ဒါ ယူလို့ ရမလား။
     exercises:
       - choose:
@@ -372,7 +372,7 @@ dialogues:
     title: The 4th or the 8th? | Tanggal 4 atau 8? | ၄ ရက်လား ၈ ရက်လား
     scene: classroom
     lines:
-      - (min) エマ さん、 誕生日[たんじょうび] おめでとう！ これ、 チョコレート です。: Happy birthday, Emma! Here, chocolate. | Selamat ulang tahun, Emma! Ini cokelat. | အမ်မာဆန်း၊ ပျော်ရွှင်စရာ မွေးနေ့ပါ။ ဒါ ချောကလက်ပါ။
+      - (min) エマ さん、 誕生日[たんじょうび] おめでとう！ これ、 チョコレート です。: Happy birthday, Emma! Here, chocolate. | Selamat ulang tahun, Emma! Ini cokelat. | အမ်မာဆန်း၊ ပျော်ရွှင်စရာ မွေးနေ့ ဖြစ်ပါစေ။ ဒါ ချောကလက်ပါ။
       - (emma) ありがとう。 でも、 わたし の 誕生日[たんじょうび] は 八日[ようか] です よ。: Thanks. But my birthday is the 8th. | Terima kasih. Tapi ulang tahun saya tanggal 8. | ကျေးဇူးပါ။ ဒါပေမဲ့ မွေးနေ့က ၈ ရက်နေ့ပါ။
       - (min) えっ、 今日[きょう] です よね。 四日[よっか]。: What? It's today, isn't it? The 4th. | Hah, hari ini, kan? Tanggal 4. | ဟင်၊ ဒီနေ့ မဟုတ်လား။ ၄ ရက်နေ့။
       - (emma) いいえ、 八日[ようか]。 金曜日[きんようび] です。: No, the 8th. Friday. | Bukan, tanggal 8. Hari Jumat. | မဟုတ်ဘူး၊ ၈ ရက်။ သောကြာနေ့ပါ။
@@ -385,7 +385,7 @@ dialogues:
           - 八日[ようか]
           - 三日[みっか]
         evidence: 3
-      - ask: When does Emma take the chocolate? | Kapan Emma menerima cokelatnya? | အမ်မာ ချောကလက်ကို ဘယ်တော့ ယူသလဲ။
+      - ask: When does Emma take the chocolate? | Kapan Emma menerima cokelatnya? | အမ်မာ ချောကလက်ကို ဘယ်နေ့ ယူသလဲ။
         right: 今日[きょう]
         wrong:
           - 明日[あした]

@@ -124,7 +124,7 @@ grammar:
   te-iru-action:
     means: be doing | sedang | …နေတယ်
     formation: て form + います | bentuk て + います | て ပုံစံ + います
-    explain: This shows an action in progress. The plain ます form would mean a habit or the future. | Pola ini menyatakan tindakan yang sedang berlangsung. Bentuk ます saja berarti kebiasaan atau rencana. | လုပ်နေဆဲကို “နေ” လိုပဲ ပြပါတယ်။ ます ချည်းဆို အလေ့အထ၊ အနာဂတ် ဖြစ်ပါတယ်။
+    explain: This shows an action in progress. ます alone would mean a habit or the future. | Pola ini menyatakan tindakan yang sedang berlangsung. Bentuk ます saja berarti kebiasaan atau rencana. | လုပ်နေဆဲကို “နေ” လိုပဲ ပြပါတယ်။ ます ချည်းဆို အလေ့အထ၊ အနာဂတ် ဖြစ်ပါတယ်။
     mistake:
       wrong: 今[いま]、 食[た]べる います。
       right: 今[いま]、 食[た]べて います。
@@ -201,17 +201,17 @@ grammar:
       - あの 店[みせ] は 花[はな] を <売[う]って います>。: That shop sells flowers. | Toko itu menjual bunga. | ဟိုဆိုင်က ပန်း ရောင်းပါတယ်။
     exercises:
       - choose:
-          先月[せんげつ] から 毎日[まいにち] <歩[ある]いて います>。: I have walked daily since last month. | Sejak bulan lalu saya berjalan tiap hari. | ပြီးခဲ့တဲ့လကတည်းက နေ့တိုင်း လျှောက်နေပါတယ်။
+          先月[せんげつ] から 毎日[まいにち] <歩[ある]いて います>。: I have walked daily since last month. | Sejak bulan lalu saya berjalan tiap hari. | ပြီးခဲ့တဲ့လကတည်းက နေ့တိုင်း လမ်းလျှောက်နေပါတယ်။
         wrong:
           歩[ある]きましょう: This is a suggestion. | Ini ajakan. | ဒါက တိုက်တွန်းတာပါ။
           歩[ある]く います: Use the て form. | Pakai bentuk て. | て ပုံစံ သုံးပါ။
       - choose:
-          父[ちち] は 大学[だいがく] で <教[おし]えて います>。: My father teaches at a university. | Ayah mengajar di universitas. | အဖေ တက္ကသိုလ်မှာ စာသင်နေပါတယ်။
+          父[ちち] は 大学[だいがく] で <教[おし]えて います>。: My father teaches at a university. | Ayah mengajar di universitas. | အဖေ တက္ကသိုလ်မှာ စာသင်ပေးနေပါတယ်။
         wrong:
           教[おし]えました: This is the past. | Ini lampau. | ဒါက အတိတ်ပါ။
           教[おし]えって います: Group 2 takes no っ. | Golongan 2 tanpa っ. | အုပ်စု ၂ မှာ っ မပါပါဘူး။
       - type:
-          いつも この スーパー を <使[つか]って> います。: I always use this supermarket. | Saya selalu memakai supermarket ini. | ဒီစူပါမားကတ်ကို အမြဲ သုံးပါတယ်။
+          いつも この スーパー を <使[つか]って> います。: I always use this supermarket. | Saya selalu berbelanja di supermarket ini. | ဒီစူပါမားကတ်မှာ အမြဲ ဈေးဝယ်ပါတယ်။
         from: 使[つか]う
         why: う becomes って. | う menjadi って. | う က って ဖြစ်ပါတယ်။
       - order:
@@ -320,7 +320,7 @@ passages:
       - ¶ 青木[あおき] さん は 今朝[けさ] 早[はや]く 起[お]きて、 自分[じぶん] で 服[ふく] を 着[き]ました。: Mr Aoki got up early and dressed himself. | Pak Aoki bangun awal dan berpakaian sendiri. | အာအိုကိဆန်း စောစောထပြီး ကိုယ်တိုင် အဝတ်ဝတ်ပါတယ်။
       - 朝[あさ]ご飯[はん] は もう 食[た]べました。 歯[は] も 磨[みが]きました。: He has had breakfast and brushed his teeth. | Dia sudah sarapan dan menggosok gigi. | မနက်စာ စားပြီး၊ သွားလည်း တိုက်ပြီးပါပြီ။
       - くすり は まだ 飲[の]んで いません。: He hasn't taken his medicine yet. | Obatnya belum diminum. | ဆေး မသောက်ရသေးပါဘူး။
-      - 今[いま]、 車[くるま]いす で 庭[にわ] の 花[はな] を 見[み]て います。 八時[はちじ] に 食堂[しょくどう] に 呼[よ]んで ください。: He is in his wheelchair looking at the garden flowers. Call him to the dining hall at eight. | Sekarang dia di kursi roda melihat bunga di halaman. Panggil ke ruang makan pukul delapan. | အခု ဘီးတပ်ကုလားထိုင်နဲ့ ခြံထဲက ပန်း ကြည့်နေပါတယ်။ ရှစ်နာရီမှာ ထမင်းစားဆောင် ခေါ်ပေးပါ။
+      - 今[いま]、 車[くるま]いす で 庭[にわ] の 花[はな] を 見[み]て います。 八時[はちじ] に 食堂[しょくどう] に 呼[よ]んで ください。: He is in his wheelchair looking at the garden flowers. Call him to the dining hall at eight. | Sekarang dia di kursi roda melihat bunga di halaman. Panggil ke ruang makan pukul delapan. | အခု ဘီးတပ်ကုလားထိုင်နဲ့ ခြံထဲက ပန်း ကြည့်နေပါတယ်။ ရှစ်နာရီမှာ ထမင်းစားဆောင်ကို ခေါ်ပေးပါ။
     questions:
       - ask: What has he not done yet? | Apa yang belum dilakukannya? | ဘာ မလုပ်ရသေးလဲ။
         right: くすり を 飲[の]む

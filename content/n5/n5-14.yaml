@@ -1,7 +1,7 @@
 words:
   頭:
     - head | kepala | ခေါင်း
-    - 帽子[ぼうし] を 取[と]って、 頭[あたま] を 洗[あら]います。: I take off my cap and wash my head. | Saya melepas topi, lalu mencuci kepala. | ဦးထုပ်ချွတ်ပြီး ခေါင်းလျှော်ပါတယ်။
+    - 帽子[ぼうし] を 取[と]って、 頭[あたま] を 洗[あら]います。: I take off my cap and wash my hair. | Saya melepas topi, lalu keramas. | ဦးထုပ်ချွတ်ပြီး ခေါင်းလျှော်ပါတယ်။
   痛い:
     - painful | sakit; nyeri | နာကျင်တဲ့
     - 昨日[きのう] から 歯[は] が 痛[いた]い です。: My tooth has hurt since yesterday. | Gigi saya sakit sejak kemarin. | မနေ့ကတည်းက သွားကိုက်နေပါတယ်။
@@ -73,7 +73,7 @@ words:
     - バス の 中[なか] で 気分[きぶん] が 悪[わる]く なりました。: I began to feel sick on the bus. | Di bus saya merasa tidak enak badan. | ကားပေါ်မှာ နေရတာ မအီမသာ ဖြစ်လာပါတယ်။
   だから:
     - so; therefore | karena itu | ဒါကြောင့်
-    - 明日[あした] は 早[はや]い です。 だから、 もう 寝[ね]ます。: I start early tomorrow. So I'm off to bed. | Besok harus pagi. Karena itu saya tidur sekarang. | မနက်ဖြန် စောတယ်။ ဒါကြောင့် အိပ်တော့မယ်။
+    - 明日[あした] は 早[はや]い です。 だから、 もう 寝[ね]ます。: I start early tomorrow. So I'm off to bed. | Besok harus bangun pagi. Karena itu saya tidur sekarang. | မနက်ဖြန် စောစော ထရမယ်။ ဒါကြောင့် အိပ်တော့မယ်။
   のど:
     - throat | tenggorokan | လည်ချောင်း
     - たくさん 歌[うた]って、 のど が 痛[いた]い です。: I sang a lot and my throat hurts. | Banyak menyanyi, tenggorokan saya sakit. | သီချင်း အများကြီးဆိုလို့ လည်ချောင်း နာပါတယ်။
@@ -91,7 +91,7 @@ words:
     - おととい も 昨日[きのう] も 雨[あめ] でした。: It rained yesterday and the day before. | Kemarin lusa dan kemarin hujan. | တစ်နေ့ကရော မနေ့ကရော မိုးရွာပါတယ်။
   鼻:
     - nose | hidung | နှာခေါင်း
-    - 犬[いぬ] は 鼻[はな] が とても いい です。: Dogs have very good noses. | Hidung anjing sangat tajam. | ခွေးက နှာခေါင်း အရမ်း ကောင်းပါတယ်။
+    - 犬[いぬ] は 鼻[はな] が とても いい です。: Dogs have very good noses. | Hidung anjing sangat tajam. | ခွေးက အနံ့ခံ အရမ်း ကောင်းပါတယ်။
   せき:
     - cough | batuk | ချောင်းဆိုးခြင်း
     - せき が 出[で]ます から、 マスク を します。: I have a cough, so I wear a mask. | Saya batuk, jadi memakai masker. | ချောင်းဆိုးလို့ နှာခေါင်းစည်း တပ်ပါတယ်။
@@ -336,7 +336,7 @@ passages:
       - ¶ 石川[いしかわ] さん、 おととい サッカー で 足[あし] に けが を しました。: Mr Ishikawa, I hurt my leg at football two days ago. | Pak Ishikawa, kemarin lusa kaki saya cedera saat main bola. | အီရှိကာဝါဆန်း၊ တစ်နေ့က ဘောလုံးကန်ရင်း ခြေထောက် ဒဏ်ရာရပါတယ်။
       - 今朝[けさ] も まだ 痛[いた]い です。 だから、 病院[びょういん] に 行[い]かなければ なりません。: It still hurts this morning, so I must go to the hospital. | Pagi ini masih sakit. Karena itu saya harus ke rumah sakit. | ဒီမနက်လည်း နာတုန်းမို့ ဆေးရုံ သွားရပါမယ်။
       - 午前[ごぜん] の 仕事[しごと] は 無理[むり] です が、 午後[ごご] は 行[い]きます。: I can't manage the morning, but I'll come in the afternoon. | Kerja pagi tidak bisa, tetapi siang saya datang. | မနက်ပိုင်း မဖြစ်နိုင်ပေမဲ့ နေ့လယ် လာပါမယ်။
-      - 手[て] は だいじょうぶ です から、 座[すわ]って 働[はたら]いて も いい です か。: My hands are fine, so may I work sitting down? | Tangan saya baik, jadi boleh bekerja sambil duduk? | လက်က ကောင်းလို့ ထိုင်ပြီး လုပ်လို့ ရမလား။
+      - 手[て] は だいじょうぶ です から、 座[すわ]って 働[はたら]いて も いい です か。: My hands are fine, so may I work sitting down? | Tangan saya tidak apa-apa, jadi boleh bekerja sambil duduk? | လက်က ကောင်းလို့ ထိုင်ပြီး လုပ်လို့ ရမလား။
     questions:
       - ask: What is injured? | Apa yang cedera? | ဘယ်နေရာ ဒဏ်ရာရသလဲ။
         right: 足[あし]

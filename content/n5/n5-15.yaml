@@ -76,13 +76,13 @@ words:
     - テレビ で サッカー の 試合[しあい] を 見[み]ます。: I watch the football match on TV. | Saya menonton pertandingan bola di TV. | တီဗီမှာ ဘောလုံးပွဲ ကြည့်ပါတယ်။
   釣り:
     - fishing | memancing | ငါးမျှားခြင်း
-    - 石川[いしかわ] さん は 海[うみ] へ 釣[つ]り に 行[い]きました。: Mr Ishikawa went sea fishing. | Pak Ishikawa pergi memancing ke laut. | အီရှိကာဝါဆန်း ပင်လယ်ကို ငါးမျှား သွားပါတယ်။
+    - 石川[いしかわ] さん は 海[うみ] へ 釣[つ]り に 行[い]きました。: Mr Ishikawa went sea fishing. | Pak Ishikawa pergi memancing ke laut. | အီရှိကာဝါဆန်း ပင်လယ်ကို ငါးသွားမျှားပါတယ်။
   登る:
     - to climb | mendaki | (တောင်) တက်တယ်
     - 来年[らいねん] は 富士山[ふじさん] に 登[のぼ]りたい です。: Next year I want to climb Fuji. | Tahun depan saya ingin mendaki Fuji. | နောက်နှစ် ဖူဂျီတောင် တက်ချင်ပါတယ်။
   アニメ:
     - anime | anime | ကာတွန်းကား
-    - 日本[にほん] の アニメ を 見[み]て、 日本語[にほんご] を 始[はじ]めました。: I watched Japanese anime and took up Japanese. | Saya menonton anime, lalu mulai belajar bahasa Jepang. | ဂျပန်ကာတွန်းကား ကြည့်ပြီး ဂျပန်စာ စသင်ခဲ့ပါတယ်။
+    - 日本[にほん] の アニメ を 見[み]て、 日本語[にほんご] の 勉強[べんきょう] を 始[はじ]めました。: I watched Japanese anime and took up Japanese. | Saya menonton anime, lalu mulai belajar bahasa Jepang. | ဂျပန်ကာတွန်းကား ကြည့်ပြီး ဂျပန်စာ စသင်ခဲ့ပါတယ်။
   いろいろ:
     - various | bermacam-macam | အမျိုးမျိုး
     - 学校[がっこう] に いろいろ な 国[くに] の 人[ひと] が います。: There are people from various countries at school. | Di sekolah ada orang dari berbagai negara. | ကျောင်းမှာ နိုင်ငံအမျိုးမျိုးက လူတွေ ရှိပါတယ်။
@@ -94,7 +94,7 @@ words:
     - 高校[こうこう] で 三年[さんねん] 野球[やきゅう] を しました。: I played baseball for three years at high school. | Di SMA saya bermain bisbol tiga tahun. | အထက်တန်းမှာ ဘေ့စ်ဘော သုံးနှစ် ကစားခဲ့ပါတယ်။
   カラオケ:
     - karaoke | karaoke | ကာရာအိုကေ
-    - カラオケ で 二時間[にじかん] 歌[うた]いました。: We sang karaoke for two hours. | Kami menyanyi dua jam di karaoke. | ကာရာအိုကေမှာ နှစ်နာရီ ဆိုခဲ့ပါတယ်။
+    - カラオケ で 二時間[にじかん] 歌[うた]いました。: We sang karaoke for two hours. | Kami menyanyi dua jam di karaoke. | ကာရာအိုကေမှာ နှစ်နာရီကြာ သီချင်းဆိုခဲ့ပါတယ်။
   男の子:
     - boy | anak laki-laki | ယောက်ျားလေး
     - 姉[あね] の 子供[こども] は 元気[げんき] な 男[おとこ]の子[こ] です。: My sister's child is a lively boy. | Anak kakak saya laki-laki yang lincah. | အစ်မရဲ့ ကလေးက သွက်လက်တဲ့ ယောက်ျားလေးပါ။
@@ -314,7 +314,7 @@ passages:
       - ¶ スポーツ を する の が 好[す]き です か。 一緒[いっしょ]に サッカー を しましょう。: Do you like sport? Come and play football with us. | Suka berolahraga? Mari main bola bersama. | အားကစား ကြိုက်လား။ အတူ ဘောလုံးကန်ရအောင်။
       - いろいろ な 国[くに] の 人[ひと] が います。 下手[へた] な 人[ひと] も だいじょうぶ です。: We have people from many countries. Poor players are welcome too. | Anggotanya dari berbagai negara. Yang belum pandai pun boleh. | နိုင်ငံစုံက လူတွေ ရှိပါတယ်။ မကျွမ်းလည်း ရပါတယ်။
       - 練習[れんしゅう] は 毎週[まいしゅう] 土曜日[どようび] で、 試合[しあい] は たいてい 日曜日[にちようび] です。: Practice is every Saturday, and matches are usually on Sunday. | Latihan tiap Sabtu, pertandingan biasanya Minggu. | စနေတိုင်း လေ့ကျင့်ပြီး ပွဲက များသောအားဖြင့် တနင်္ဂနွေပါ။
-      - 来[く]る 前[まえ] に 靴[くつ] を 買[か]って ください。 シャツ は あげます。: Buy boots before you come. We give you a shirt. | Belilah sepatu sebelum datang. Kaus kami beri. | မလာခင် ဖိနပ် ဝယ်ပါ။ အင်္ကျီ ပေးပါမယ်။
+      - 来[く]る 前[まえ] に 靴[くつ] を 買[か]って ください。 シャツ は あげます。: Buy boots before you come. We give you a shirt. | Belilah sepatu sebelum datang. Kaus akan kami berikan. | မလာခင် ဖိနပ် ဝယ်ပါ။ အင်္ကျီ ပေးပါမယ်။
     questions:
       - ask: When is practice? | Kapan latihannya? | ဘယ်နေ့ လေ့ကျင့်လဲ။
         right: 土曜日[どようび]
@@ -336,7 +336,7 @@ passages:
       - 先週[せんしゅう]、 男[おとこ]の子[こ] に 鳥[とり] の 絵[え] を 見[み]せました。: Last week I showed a boy a drawing of a bird. | Minggu lalu saya menunjukkan gambar burung kepada seorang anak laki-laki. | ပြီးခဲ့တဲ့အပတ်က ကောင်လေးတစ်ယောက်ကို ငှက်ပုံ ပြခဲ့ပါတယ်။
       - 「かっこいい 魚[さかな] です ね。」 もっと 練習[れんしゅう]しなければ なりません。: “What a cool fish!” I must practise more. | “Ikannya keren, ya.” Saya harus lebih banyak berlatih. | “ငါးက မိုက်တယ်” တဲ့။ ပိုလေ့ကျင့်ရပါဦးမယ်။
     questions:
-      - ask: What had Emma drawn for the boy to see? | Gambar apa yang ditunjukkan Emma? | အမ်မာ ပြတဲ့ပုံက ဘာပုံလဲ။
+      - ask: What was in the drawing Emma showed the boy? | Gambar apa yang ditunjukkan Emma? | အမ်မာ ပြတဲ့ပုံက ဘာပုံလဲ။
         right: 鳥[とり]
         wrong:
           - 魚[さかな]
@@ -357,7 +357,7 @@ dialogues:
       - (ishikawa) 釣[つ]り です。 海[うみ] を 見[み]ながら 待[ま]つ の が 好[す]き です。: Fishing. I like waiting and watching the sea. | Memancing. Saya suka menunggu sambil memandang laut. | ငါးမျှားတာပါ။ ပင်လယ်ကြည့်ရင်း စောင့်ရတာ ကြိုက်တယ်။
       - (ani) 昨日[きのう] は どう でした か。: How was yesterday? | Kemarin bagaimana? | မနေ့က ဘယ်လိုလဲ။
       - (ishikawa) 大[おお]きい の が 二匹[にひき] です。 でも、 料理[りょうり] は 苦手[にがて] です。: Two big ones. But I'm no good at cooking. | Dua ekor besar. Tapi saya tidak bisa memasak. | အကြီး နှစ်ကောင်ပါ။ ဒါပေမဲ့ ဟင်းမချက်တတ်ဘူး။
-      - (ani) 料理[りょうり] は わたし が 得意[とくい] です よ。 でも、 石川[いしかわ] さん、 釣[つ]り が 上手[じょうず] です ね。: Cooking is my strong point. But you are good at fishing! | Kalau memasak, saya jago. Tapi Bapak pandai memancing, ya. | ဟင်းချက်တာ ကျွန်မ ပိုင်ပါတယ်။ ဒါနဲ့ ငါးမျှား တော်လိုက်တာ။
+      - (ani) わたし は 料理[りょうり] が 得意[とくい] です よ。 でも、 石川[いしかわ] さん、 釣[つ]り が 上手[じょうず] です ね。: Cooking is my strong point. But you are good at fishing! | Kalau memasak, saya jago. Tapi Bapak pandai memancing, ya. | ဟင်းချက်တာ ကျွန်မ ပိုင်ပါတယ်။ ဒါနဲ့ ငါးမျှား တော်လိုက်တာ။
       - (ishikawa) いや、 帰[かえ]る 前[まえ] に スーパー で 買[か]いました。: Well, I bought them at the supermarket before going home. | Yah, saya beli di supermarket sebelum pulang. | အဲ၊ မပြန်ခင် စူပါမားကတ်မှာ ဝယ်လာတာပါ။
     questions:
       - ask: Where did the fish come from? | Dari mana ikannya? | ငါး ဘယ်က ရတာလဲ။

@@ -37,7 +37,7 @@ words:
     - ここ に 車[くるま] を 止[と]めて も いい です か。: May I park here? | Boleh memarkir mobil di sini? | ဒီမှာ ကားရပ်လို့ ရမလား။
   瓶:
     - glass bottle; jar | botol kaca | ဖန်ပုလင်း
-    - お酒[さけ] の 瓶[びん] は 重[おも]い です。: Sake bottles are heavy. | Botol sake itu berat. | အရက်ပုလင်းက လေးပါတယ်။
+    - お酒[さけ] の 瓶[びん] は 重[おも]い です。: Liquor bottles are heavy. | Botol minuman keras itu berat. | အရက်ပုလင်းက လေးပါတယ်။
   〜台:
     - counter for machines, vehicles | unit (mesin, kendaraan) | စီး; လုံး (စက်)
     - アパート の 前[まえ] に 自転車[じてんしゃ] が 五台[ごだい] あります。: There are five bicycles outside the flats. | Di depan apartemen ada lima sepeda. | တိုက်ရှေ့မှာ စက်ဘီး ငါးစီး ရှိပါတယ်။
@@ -96,7 +96,7 @@ words:
     - plastic bottle | botol plastik | ပလတ်စတစ်ဘူး
     - ペットボトル の おちゃ を 買[か]いました。: I bought a plastic bottle of tea. | Saya membeli teh dalam botol plastik. | ပလတ်စတစ်ဘူးနဲ့ ရေနွေးကြမ်း ဝယ်ခဲ့ပါတယ်။
   横:
-    - side; beside | samping | ဘေးတိုက်
+    - side; beside | samping | ဘေး
     - かさ は ドア の 横[よこ] に 置[お]きます。: I put umbrellas beside the door. | Payung saya taruh di samping pintu. | ထီးကို တံခါးဘေးမှာ ထားပါတယ်။
   不便:
     - inconvenient | tidak praktis | အဆင်မပြေတဲ့

@@ -48,7 +48,7 @@ words:
     - card | kartu | ကတ်
     - カード で 払[はら]って も いい です か。: May I pay by card? | Boleh membayar dengan kartu? | ကတ်နဲ့ ရှင်းလို့ ရမလား။
   なくす:
-    - to lose (a thing) | menghilangkan | ပျောက်ဆုံးမိတယ်
+    - to lose (a thing) | kehilangan; menghilangkan | (ပစ္စည်း) ဖျောက်မိတယ်
     - 財布[さいふ] を なくして、 交番[こうばん] に 行[い]きました。: I lost my wallet and went to the police box. | Dompet saya hilang, jadi saya ke pos polisi. | ပိုက်ဆံအိတ် ပျောက်လို့ ရဲကင်း သွားခဲ့ပါတယ်။
   封筒:
     - envelope | amplop | စာအိတ်
@@ -231,12 +231,12 @@ grammar:
       - <分[わ]からない 時[とき]> は 聞[き]いて ください。: Ask when you don't understand. | Bertanyalah saat tidak mengerti. | နားမလည်တဲ့အခါ မေးပါ။
     exercises:
       - choose:
-          学生[がくせい] <の> 時[とき]、 野球[やきゅう] を しました。: I played baseball when I was a student. | Ketika mahasiswa saya bermain bisbol. | ကျောင်းသားတုန်းက ဘေ့စ်ဘော ကစားခဲ့ပါတယ်။
+          学生[がくせい] <の> 時[とき]、 野球[やきゅう] を しました。: I played baseball when I was a student. | Ketika masih mahasiswa, saya bermain bisbol. | ကျောင်းသားတုန်းက ဘေ့စ်ဘော ကစားခဲ့ပါတယ်။
         wrong:
           な: な is for adjectives. | な untuk kata sifat. | な က နာမဝိသေသနအတွက်ပါ။
           に: Nouns join with の. | Benda disambung の. | နာမ်ကို の နဲ့ ဆက်ပါတယ်။
       - choose:
-          道[みち] を 渡[わた]る <時[とき]>、 信号[しんごう] を 見[み]ます。: I look at the lights when I cross. | Saat menyeberang saya melihat lampu. | လမ်းကူးတဲ့အခါ မီးပွိုင့် ကြည့်ပါတယ်။
+          道[みち] を 渡[わた]る <時[とき]>、 信号[しんごう] を 見[み]ます。: I look at the lights when I cross. | Saat menyeberang saya melihat lampu lalu lintas. | လမ်းကူးတဲ့အခါ မီးပွိုင့် ကြည့်ပါတယ်။
         wrong:
           いつ: いつ is for questions. | いつ untuk pertanyaan. | いつ က အမေးအတွက်ပါ။
           の 時[とき]: A verb needs no の. | Kata kerja tanpa の. | ကြိယာမှာ の မလိုပါဘူး။
@@ -282,7 +282,7 @@ grammar:
           <簡単[かんたん] な / 漢字[かんじ] / しか / 分[わ]かりません>。: I understand only simple kanji. | Saya hanya mengerti kanji yang gampang. | လွယ်တဲ့ ခန်းဂျီးပဲ နားလည်ပါတယ်။
 passages:
   new-address:
-    title: Reporting a new address | Melaporkan alamat baru | လိပ်စာသစ် တိုင်ကြားခြင်း
+    title: Reporting a new address | Melaporkan alamat baru | လိပ်စာသစ် အကြောင်းကြားခြင်း
     lines:
       - ¶ 新[あたら]しい 住所[じゅうしょ] に なる 時[とき] は、 市役所[しやくしょ] に 来[き]て ください。: When your address changes, come to the city office. | Saat alamat berganti, datanglah ke kantor wali kota. | လိပ်စာပြောင်းတဲ့အခါ မြို့တော်ရုံးကို လာပါ။
       - まず、 青[あお]い 紙[かみ] に なまえ と 生年月日[せいねんがっぴ] を ボールペン で 書[か]きます。: First write your name and date of birth in pen on the blue form. | Pertama, tulis nama dan tanggal lahir dengan bolpoin di kertas biru. | အရင် စာရွက်ပြာမှာ နာမည်နဲ့ မွေးသက္ကရာဇ်ကို ဘောပင်နဲ့ ရေးပါ။
@@ -326,12 +326,12 @@ dialogues:
     title: No family name | Tanpa nama keluarga | မျိုးရိုးအမည် မရှိဘူး
     scene: counter
     lines:
-      - (min) すみません。 この 紙[かみ] の 書[か]き 方[かた] を 教[おし]えて くださいません か。: Excuse me. Would you show me how to fill this in? | Permisi. Maukah mengajari cara mengisi kertas ini? | တစ်ဆိတ်လောက်။ ဒီဖောင် ဖြည့်နည်း ပြပေးလို့ ရမလား။
-      - (woman) 左[ひだり] に 家族[かぞく] の なまえ、 右[みぎ] に 自分[じぶん] の なまえ です。: Family name on the left, your own on the right. | Nama keluarga di kiri, nama sendiri di kanan. | ဘယ်မှာ မျိုးရိုးအမည်၊ ညာမှာ ကိုယ့်အမည်ပါ။
+      - (min) すみません。 この 紙[かみ] の 書[か]き 方[かた] を 教[おし]えて くださいません か。: Excuse me. Would you show me how to fill this in? | Permisi. Maukah Anda mengajari saya cara mengisi kertas ini? | တစ်ဆိတ်လောက်။ ဒီဖောင် ဖြည့်နည်း ပြပေးလို့ ရမလား။
+      - (woman) 左[ひだり] に 家族[かぞく] の なまえ、 右[みぎ] に 自分[じぶん] の なまえ です。: Family name on the left, your own on the right. | Nama keluarga di kiri, nama sendiri di kanan. | ဘယ်ဘက်မှာ မျိုးရိုးအမည်၊ ညာဘက်မှာ ကိုယ့်အမည်ပါ။
       - (min) ミャンマー 人[じん] には 自分[じぶん] の なまえ しか ありません。: People from Myanmar have only their own names. | Orang Myanmar hanya punya nama sendiri. | မြန်မာတွေမှာ ကိုယ့်နာမည်ပဲ ရှိပါတယ်။
       - (woman) そう です か。 じゃあ、 パスポート と 同[おな]じ なまえ を 全部[ぜんぶ] 左[ひだり] に 書[か]いて ください。: I see. Then write it all on the left, as in your passport. | Begitu. Tulis semua di kiri, sama seperti paspor. | ဟုတ်လား။ ဒါဆို နိုင်ငံကူးလက်မှတ်အတိုင်း ဘယ်ဘက်မှာ အကုန်ရေးပါ။
       - (min) はい。 コピー も 必要[ひつよう] です か。: Right. Do you need a copy too? | Baik. Perlu fotokopi juga? | ဟုတ်ကဲ့။ မိတ္တူရော လိုလား။
-      - (woman) いいえ、 結構[けっこう] です。 サイン を して、 あちら の 五番[ごばん] に 渡[わた]して ください。: No, that's fine. Sign it and hand it in at number five over there. | Tidak usah. Tanda tangani, lalu serahkan di nomor lima di sana. | မလိုပါဘူး။ လက်မှတ်ထိုးပြီး ဟိုဘက် အမှတ် ၅ မှာ ပေးပါ။
+      - (woman) いいえ、 結構[けっこう] です。 サイン を して、 あちら の 五番[ごばん] の 受付[うけつけ] に 渡[わた]して ください。: No, that's fine. Sign it and hand it in at desk five over there. | Tidak usah. Tanda tangani, lalu serahkan di loket lima di sana. | မလိုပါဘူး။ လက်မှတ်ထိုးပြီး ဟိုဘက် ကောင်တာ ၅ မှာ ပေးပါ။
     questions:
       - ask: Where will Min write his name? | Di mana Min menulis namanya? | မင်းဆန်း နာမည်ကို ဘယ်မှာ ရေးမလဲ။
         right: 左[ひだり] だけ
@@ -339,7 +339,7 @@ dialogues:
           - 右[みぎ] だけ
           - 右[みぎ] と 左[ひだり]
         evidence: 4
-      - ask: What is not needed? | Apa yang tidak diperlukan? | ဘာ မလိုဘူးလဲ။
+      - ask: What is not needed? | Apa yang tidak diperlukan? | ဘာ မလိုအပ်သလဲ။
         right: コピー
         wrong:
           - サイン
@@ -354,7 +354,7 @@ dialogues:
       - (ani) 違[ちが]います。 母[はは] への 手紙[てがみ] です。 三十枚[さんじゅうまい] あります。: No. A letter to my mother. Thirty pages. | Bukan. Surat untuk ibu. Tiga puluh lembar. | မဟုတ်ပါဘူး။ အမေ့ဆီ စာပါ။ အရွက်သုံးဆယ်ပါ။
       - (man) すごい です ね。 七百円[ななひゃくえん] です。 十日[とおか] ぐらい かかります。: Impressive. That's 700 yen. It takes about ten days. | Hebat. 700 yen. Sekitar sepuluh hari. | အံ့ရော။ ယန်း ၇၀၀ ပါ။ ဆယ်ရက်လောက် ကြာပါမယ်။
       - (ani) 千円[せんえん] で おねがいします。: Here's a thousand. | Ini seribu yen. | ယန်းတစ်ထောင်နဲ့ ရှင်းပါမယ်။
-      - (man) 三百円[さんびゃくえん] の お釣[つ]り です。 はがき は もっと 安[やす]い です よ。: 300 yen change. Postcards are cheaper, you know. | Kembaliannya 300 yen. Kartu pos lebih murah, lho. | ၃၀၀ ပြန်အမ်းပါ။ ပို့စကတ်ဆို ပိုသက်သာတယ်နော်။
+      - (man) 三百円[さんびゃくえん] の お釣[つ]り です。 はがき は もっと 安[やす]い です よ。: 300 yen change. Postcards are cheaper, you know. | Kembaliannya 300 yen. Kartu pos lebih murah, lho. | ပြန်အမ်းငွေ ယန်း ၃၀၀ ပါ။ ပို့စကတ်ဆို ပိုသက်သာတယ်နော်။
       - (ani) はがき には 「元気[げんき] です」 しか 入[はい]りません。: A postcard only has room for “I'm well”. | Kartu pos hanya muat “saya sehat”. | ပို့စကတ်မှာ “နေကောင်းတယ်” ပဲ ဆံ့တာ။
     questions:
       - ask: What is Ani sending? | Apa yang dikirim Ani? | အာနီ ဘာပို့သလဲ။

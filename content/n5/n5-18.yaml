@@ -168,7 +168,7 @@ grammar:
     examples:
       - 意味[いみ] が <分[わ]からなかった>。: I didn't get the meaning. | Aku tadi tidak paham artinya. | အဓိပ္ပာယ် နားမလည်ခဲ့ဘူး။
       - 昨日[きのう] は 宿題[しゅくだい] が <なかった>。: There was no homework yesterday. | Kemarin tidak ada PR. | မနေ့က အိမ်စာ မရှိဘူး။
-      - 今朝[けさ] は 何[なに] も <食[た]べなかった>。: I ate nothing this morning. | Tadi pagi aku tidak makan. | ဒီမနက် ဘာမှ မစားခဲ့ဘူး။
+      - 今朝[けさ] は 何[なに] も <食[た]べなかった>。: I ate nothing this morning. | Tadi pagi aku tidak makan apa-apa. | ဒီမနက် ဘာမှ မစားခဲ့ဘူး။
     exercises:
       - choose:
           昨日[きのう] は 雨[あめ] が <降[ふ]らなかった>。: It didn't rain yesterday. | Kemarin tidak hujan. | မနေ့က မိုးမရွာဘူး။
@@ -232,8 +232,8 @@ grammar:
     neighbour:
       〜でしょう: That is a less personal guess. | Itu perkiraan umum. | အဲဒါက ယေဘုယျ ခန့်မှန်းတာပါ။
     examples:
-      - 漢字[かんじ] は 面白[おもしろ]い <と 思[おも]います>。: I think kanji are interesting. | Menurut saya kanji menarik. | ခန်းဂျီး စိတ်ဝင်စားစရာလို့ ထင်ပါတယ်။
-      - 先生[せんせい] は 教室[きょうしつ] だ <と 思[おも]います>。: I think the teacher is in the classroom. | Saya kira guru di kelas. | ဆရာ အခန်းထဲမှာလို့ ထင်ပါတယ်။
+      - 漢字[かんじ] は 面白[おもしろ]い <と 思[おも]います>。: I think kanji are interesting. | Menurut saya kanji menarik. | ခန်းဂျီးက စိတ်ဝင်စားစရာ ကောင်းတယ်လို့ ထင်ပါတယ်။
+      - 先生[せんせい] は 教室[きょうしつ] だ <と 思[おも]います>。: I think the teacher is in the classroom. | Saya kira guru di kelas. | ဆရာ စာသင်ခန်းထဲမှာ ရှိတယ်လို့ ထင်ပါတယ်။
       - バス は もう 来[こ]ない <と 思[おも]います>。: I don't think any more buses will come. | Saya kira bus tidak datang lagi. | ကား မလာတော့ဘူး ထင်ပါတယ်။
     exercises:
       - choose:
@@ -247,9 +247,9 @@ grammar:
           帰[かえ]る: This is future. | Ini akan datang. | ဒါက အနာဂတ်ပါ။
           帰[かえ]って: Use a plain form. | Pakai bentuk biasa. | ရိုးရိုးပုံ သုံးပါ။
       - order:
-          練習[れんしゅう] が <必要[ひつよう] / だ / と / 思[おも]います>。: I think practice is needed. | Saya kira latihan perlu. | လေ့ကျင့်ဖို့ လိုတယ် ထင်ပါတယ်။
+          練習[れんしゅう] が <必要[ひつよう] / だ / と / 思[おも]います>。: I think practice is needed. | Saya kira latihan itu perlu. | လေ့ကျင့်ဖို့ လိုတယ် ထင်ပါတယ်။
       - spot:
-          明日[あした] は 雪[ゆき] <だ> と 思[おも]います。: I think it will snow tomorrow. | Saya kira besok salju. | မနက်ဖြန် နှင်းကျမယ် ထင်ပါတယ်။
+          明日[あした] は 雪[ゆき] <だ> と 思[おも]います。: I think it will snow tomorrow. | Saya kira besok turun salju. | မနက်ဖြန် နှင်းကျမယ် ထင်ပါတယ်။
         error: の
         why: A noun takes だ. | Benda memakai だ. | နာမ်မှာ だ ပါ။
   quoting-to-iu:
@@ -342,7 +342,7 @@ passages:
       - わたし は 意味[いみ] が 分[わ]からなかった から、 もっと 急[いそ]いだ。: I didn't know its meaning, so I hurried more. | Aku tidak tahu artinya, jadi makin cepat. | အဓိပ္ပာယ် မသိလို့ ပိုမြန်မြန် တွန်းမိတယ်။
       - しかし、 今[いま] は 一番[いちばん] 大事[だいじ] な 言葉[ことば] だ と 思[おも]う。: Now, however, I think it the most important word. | Namun kini kurasa itu kata terpenting. | အခုတော့ အရေးအကြီးဆုံး စကားလုံးလို့ ထင်တယ်။
     questions:
-      - ask: Who taught her the word? | Dari siapa dia mendengar kata itu? | ဘယ်သူ့ဆီက ကြားတာလဲ။
+      - ask: Who did she hear the word from? | Dari siapa dia mendengar kata itu? | ဘယ်သူ့ဆီက ကြားတာလဲ။
         right: 青木[あおき] さん
         wrong:
           - 森[もり] さん
@@ -361,7 +361,7 @@ dialogues:
     lines:
       - (min) 先生[せんせい] は 試験[しけん] は 易[やさ]しい と 言[い]いました。: The teacher said the exam is “yasashii”. | Guru berkata ujiannya “yasashii”. | စာမေးပွဲက “ယဆရှီး” လို့ ဆရာ ပြောတယ်။
       - (emma) 試験[しけん] が 親切[しんせつ] です か。 変[へん] です ね。: The exam is kind? That's odd. | Ujiannya baik hati? Aneh. | စာမေးပွဲက သဘောကောင်းတာလား။ ဆန်းတယ်။
-      - (min) 辞書[じしょ] で 調[しら]べました。 簡単[かんたん] という 意味[いみ] も あります。: I looked it up. It also means simple. | Saya cari di kamus. Artinya juga gampang. | အဘိဓာန် ကြည့်ပြီးပြီ။ လွယ်တယ်လို့လည်း ရတယ်။
+      - (min) 辞書[じしょ] で 調[しら]べました。 簡単[かんたん] という 意味[いみ] も あります。: I looked it up. It also means simple. | Saya cari di kamus. Artinya juga gampang. | အဘိဓာန် ကြည့်ပြီးပြီ။ လွယ်တယ်လို့လည်း အဓိပ္ပာယ်ရတယ်။
       - (emma) 知[し]りませんでした。 じゃあ、 今晩[こんばん] は 寝[ね]ます。: I didn't know. Then I'll sleep tonight. | Baru tahu. Kalau begitu malam ini saya tidur. | မသိခဲ့ဘူး။ ဒါဆို ဒီည အိပ်မယ်။
       - (min) でも、 「宿題[しゅくだい] を やった 人[ひと] には」 と 言[い]いました よ。: But he said, “for those who did the homework”. | Tapi katanya, “bagi yang mengerjakan PR”. | “အိမ်စာ လုပ်တဲ့သူအတွက်” တဲ့နော်။
       - (emma) 今[いま] から 頑張[がんば]ります。: I'll get to work now. | Saya berjuang mulai sekarang. | အခုကစပြီး ကြိုးစားမယ်။
@@ -383,7 +383,7 @@ dialogues:
     scene: home
     lines:
       - (ani) わたし が 書[か]いた 作文[さくぶん]、 どう 思[おも]います か。: What do you think of the composition I wrote? | Bagaimana karangan yang saya tulis? | ကျွန်မရေးတဲ့ စာ ဘယ်လိုထင်လဲ။
-      - (ken) だいたい いい です。 でも、 この 漢字[かんじ] は 違[ちが]う と 思[おも]います。: Mostly good. But I think this kanji is wrong. | Secara umum bagus. Tapi kanji ini salah, saya kira. | ကောင်းပါတယ်။ ဒီခန်းဂျီးတော့ မှားတယ် ထင်တယ်။
+      - (ken) だいたい いい です。 でも、 この 漢字[かんじ] は 違[ちが]う と 思[おも]います。: Mostly good. But I think this kanji is wrong. | Secara umum bagus. Tapi kanji ini salah, saya kira. | အကြမ်းဖျင်း ကောင်းပါတယ်။ ဒီခန်းဂျီးတော့ မှားတယ် ထင်တယ်။
       - (ani) なぜ です か。 教科書[きょうかしょ] と 同[おな]じ です よ。: Why? It's the same as in the textbook. | Mengapa? Sama dengan di buku. | ဘာလို့လဲ။ ဖတ်စာအုပ်အတိုင်းပါ။
       - (ken) あれっ。 アニ さん の ほう が 正[ただ]しい です。: Oh. You're the one who's right. | Lho. Ani yang benar. | ဟယ်။ အာနီဆန်းက မှန်တယ်။
       - (ani) 日本[にほん] の 人[ひと] も 忘[わす]れます か。: Do Japanese people forget too? | Orang Jepang juga lupa? | ဂျပန်တွေလည်း မေ့လား။

@@ -16,7 +16,7 @@ words:
     - 静岡[しずおか] の 町[まち] では 雪[ゆき] は 珍[めずら]しい です。: Snow is rare in Shizuoka city. | Salju langka di kota Shizuoka. | ရှီဇူအိုကာမြို့မှာ နှင်း ရှားပါတယ်။
   温泉:
     - hot spring | pemandian air panas | ရေပူစမ်း
-    - 山[やま] の 温泉[おんせん] に 入[はい]りたい です。: I want to bathe in a mountain hot spring. | Saya ingin berendam di air panas gunung. | တောင်ပေါ် ရေပူစမ်း စိမ်ချင်ပါတယ်။
+    - 山[やま] の 温泉[おんせん] に 入[はい]りたい です。: I want to bathe in a mountain hot spring. | Saya ingin berendam di pemandian air panas di gunung. | တောင်ပေါ် ရေပူစမ်း စိမ်ချင်ပါတယ်။
   予約:
     - booking | reservasi | ကြိုတင်မှာယူခြင်း
     - 電話[でんわ] で ホテル を 予約[よやく]しました。: I booked the hotel by phone. | Saya memesan hotel lewat telepon. | ဖုန်းနဲ့ ဟိုတယ် ကြိုမှာခဲ့ပါတယ်။
@@ -40,7 +40,7 @@ words:
     - 学校[がっこう] の 夏休[なつやす]み は 八月[はちがつ] です。: The school summer holiday is in August. | Libur musim panas sekolah bulan Agustus. | နွေကျောင်းပိတ်ရက်က ဩဂုတ်ပါ။
   緑:
     - green | hijau | အစိမ်းရောင်
-    - 日本[にほん] の おちゃ は きれい な 緑[みどり] です。: Japanese tea is a lovely green. | Teh Jepang berwarna hijau indah. | ဂျပန်လက်ဖက်က အစိမ်းရောင် လှလှပါ။
+    - 日本[にほん] の おちゃ は きれい な 緑[みどり] です。: Japanese tea is a lovely green. | Teh Jepang berwarna hijau indah. | ဂျပန်ရေနွေးကြမ်းက အစိမ်းရောင် လှလှပါ။
   ぜひ:
     - by all means | pasti; sempatkanlah (ajakan) | ဆက်ဆက်
     - ぜひ うち に 遊[あそ]び に 来[き]て ください。: Do come and visit. | Sempatkanlah main ke rumah. | အိမ်ကို ဆက်ဆက် လာလည်ပါ။
@@ -178,7 +178,7 @@ grammar:
           します: Yesterday is past. | Kemarin itu lampau. | မနေ့က အတိတ်ပါ။
           ありました: The pattern uses する. | Pola ini memakai する. | する သုံးရပါတယ်။
       - type:
-          絵[え] を <見[み]たり>、 話[はな]したり しました。: We looked at pictures, talked and so on. | Kami melihat lukisan, mengobrol, dan lain-lain. | ပန်းချီကြည့်လိုက် ပြောလိုက်ပါ။
+          絵[え] を <見[み]たり>、 話[はな]したり しました。: We looked at pictures, talked and so on. | Kami melihat lukisan, mengobrol, dan lain-lain. | ပန်းချီကြည့်လိုက် စကားပြောလိုက် လုပ်ခဲ့ပါတယ်။
         from: 見[み]る
         why: Add り to 見[み]た. | Tambah り pada 見[み]た. | 見[み]た မှာ り ထည့်ပါ။
       - spot:
@@ -228,7 +228,7 @@ grammar:
       〜なければ なりません: That leaves no choice. | Itu keharusan. | အဲဒါက မဖြစ်မနေပါ။
     examples:
       - 早[はや]く <予約[よやく]した ほう が いい です>。: You'd better book early. | Sebaiknya pesan lebih awal. | စောစော ကြိုမှာတာ ကောင်းပါတယ်။
-      - 医者[いしゃ] に <聞[き]いた ほう が いい です> よ。: You'd better ask a doctor. | Sebaiknya tanya dokter. | ဆရာဝန် မေးတာ ကောင်းပါတယ်။
+      - 医者[いしゃ] に <聞[き]いた ほう が いい です> よ。: You'd better ask a doctor. | Sebaiknya tanya dokter. | ဆရာဝန်ကို မေးတာ ကောင်းပါတယ်။
       - 上着[うわぎ] を <着[き]た ほう が いい です> か。: Should I wear a jacket? | Sebaiknya pakai jaket? | အပေါ်အင်္ကျီ ဝတ်တာ ကောင်းမလား။
     exercises:
       - choose:
@@ -263,7 +263,7 @@ grammar:
       - 無理[むり] を <しない ほう が いい です> よ。: Better not overdo it. | Sebaiknya jangan memaksakan diri. | အတင်း မလုပ်တာ ကောင်းပါတယ်။
     exercises:
       - choose:
-          今日[きょう] は <出[で]かけない> ほう が いい です。: Better not go out today. | Hari ini sebaiknya jangan keluar. | ဒီနေ့ မထွက်တာ ကောင်းပါတယ်။
+          今日[きょう] は <出[で]かけない> ほう が いい です。: Better not go out today. | Hari ini sebaiknya jangan keluar. | ဒီနေ့ အပြင်မထွက်တာ ကောင်းပါတယ်။
         wrong:
           出[で]かけた: This advises going. | Ini menyarankan pergi. | ဒါက ထွက်ဖို့ပါ။
           出[で]かけないで: No で here. | Tanpa で. | で မလိုပါဘူး။
@@ -291,7 +291,7 @@ grammar:
     examples:
       - 京都[きょうと] に <泊[と]まる つもり です>。: I intend to stay in Kyoto. | Saya berniat menginap di Kyoto. | ကျိုတိုမှာ တည်းဖို့ ရည်ရွယ်ပါတယ်။
       - 車[くるま] は <買[か]わない つもり です>。: I don't intend to buy a car. | Saya tidak berniat membeli mobil. | ကား မဝယ်ဖို့ စိတ်ကူးပါတယ်။
-      - ずっと 日本[にほん] で <働[はたら]く つもり です>。: I mean to keep working in Japan. | Saya berniat terus bekerja di Jepang. | ဂျပန်မှာ ဆက်လုပ်ဖို့ ရည်ရွယ်ပါတယ်။
+      - ずっと 日本[にほん] で <働[はたら]く つもり です>。: I mean to keep working in Japan. | Saya berniat terus bekerja di Jepang. | ဂျပန်မှာ အလုပ် ဆက်လုပ်ဖို့ ရည်ရွယ်ပါတယ်။
     exercises:
       - choose:
           来年[らいねん] 国[くに] に <帰[かえ]る> つもり です。: I intend to go home next year. | Tahun depan saya berniat pulang. | နောက်နှစ် ပြန်ဖို့ ရည်ရွယ်ပါတယ်။
@@ -304,7 +304,7 @@ grammar:
           ながら: This means “while”. | Ini “sambil”. | ဒါက “ရင်း” ပါ။
           だけ: This means “only”. | Ini “hanya”. | ဒါက “ပဲ” ပါ။
       - type:
-          もう お酒[さけ] は <飲[の]まない> つもり です。: I intend not to drink any more. | Saya berniat tidak minum lagi. | အရက် မသောက်တော့ဖို့ ရည်ရွယ်ပါတယ်။
+          もう お酒[さけ] は <飲[の]まない> つもり です。: I intend not to drink any more. | Saya berniat tidak minum alkohol lagi. | အရက် မသောက်တော့ဖို့ ရည်ရွယ်ပါတယ်။
         from: 飲[の]む
         why: Use the ない form. | Pakai bentuk ない. | ない ပုံစံ သုံးပါ။
       - order:
@@ -315,7 +315,7 @@ passages:
     lines:
       - ¶ 小野[おの] さん、 昨日[きのう] 新幹線[しんかんせん] で 京都[きょうと] に 来[き]ました。: Mrs Ono, I came to Kyoto by bullet train yesterday. | Bu Ono, kemarin saya ke Kyoto naik kereta cepat. | အိုနိုဆန်း၊ မနေ့က ကျည်ဆန်ရထားနဲ့ ကျိုတို ရောက်ပါတယ်။
       - 今日[きょう] は お寺[てら] を 見[み]たり、 池[いけ] の 写真[しゃしん] を 撮[と]ったり しました。: Today I saw temples and photographed a pond. | Hari ini saya melihat kuil dan memotret kolam. | ဒီနေ့ ဘုရားကျောင်းကြည့်၊ ကန်ကို ဓာတ်ပုံရိုက်ပါတယ်။
-      - 明日[あした] は 神社[じんじゃ] に 行[い]った 後[あと] で、 お土産[みやげ] を 買[か]う つもり です。: Tomorrow I mean to buy souvenirs after visiting a shrine. | Besok saya berniat membeli oleh-oleh sesudah ke kuil Shinto. | မနက်ဖြန် နတ်ကွန်းသွားပြီး လက်ဆောင် ဝယ်ပါမယ်။
+      - 明日[あした] は 神社[じんじゃ] に 行[い]った 後[あと] で、 お土産[みやげ] を 買[か]う つもり です。: Tomorrow I mean to buy souvenirs after visiting a shrine. | Besok saya berniat membeli oleh-oleh sesudah ke kuil Shinto. | မနက်ဖြန် နတ်ကွန်းသွားပြီး လက်ဆောင် ဝယ်မလို့ပါ။
       - きっと この はがき より 早[はや]く 帰[かえ]ります。: I'll surely be home before this card. | Saya pasti pulang lebih dulu daripada kartu ini. | ဒီကတ်ထက် ကျွန်မ အရင် ရောက်မှာ သေချာပါတယ်။
     questions:
       - ask: Where did the writer go today? | Hari ini penulis ke mana? | ဒီနေ့ ဘယ်သွားလဲ။
@@ -367,7 +367,7 @@ dialogues:
           - スーツケース
           - カメラ
         evidence: 4
-      - ask: How often has she climbed high mountains? | Berapa kali dia mendaki gunung tinggi? | တောင်မြင့် ဘယ်နှခါ တက်ဖူးလဲ။
+      - ask: How many times has she climbed high mountains? | Berapa kali dia mendaki gunung tinggi? | တောင်မြင့် ဘယ်နှခါ တက်ဖူးလဲ။
         right: Never | Belum pernah | မတက်ဖူးဘူး
         wrong:
           - Once | Satu kali | တစ်ခါ
@@ -381,7 +381,7 @@ dialogues:
       - (ken) 茶色[ちゃいろ] の コート の ポケット です。: In the pocket of my brown coat. | Di saku mantel cokelat. | ကုတ်အညိုရဲ့ အိတ်ကပ်ထဲမှာ။
       - (emma) 今[いま] 着[き]て いる コート は 緑[みどり] です よ。: The coat you're wearing is green. | Mantel yang kamu pakai hijau. | အခု ဝတ်ထားတာ အစိမ်းလေ။
       - (ken) あっ。 晴[は]れた から、 薄[うす]い の に しました。: Oh. It cleared up, so I chose the thin one. | Ah. Karena cerah, saya pilih yang tipis. | ဟာ။ နေသာလို့ အပါး ဝတ်လာတာ။
-      - (emma) 小野[おの] さん から 電話[でんわ] です。 今[いま]、 駅[えき] に 持[も]ってきました よ。: Mrs Ono's on the phone. She has just brought them to the station. | Bu Ono menelepon. Tiketnya sudah dibawa ke stasiun. | အိုနိုဆန်း ဖုန်းပါ။ ဘူတာကို ယူလာပြီတဲ့။
+      - (emma) 小野[おの] さん から 電話[でんわ] です。 駅[えき] に 持[も]ってきた と 言[い]って います よ。: Mrs Ono's on the phone. She says she has brought them to the station. | Bu Ono menelepon. Katanya tiketnya sudah dibawa ke stasiun. | အိုနိုဆန်း ဖုန်းပါ။ ဘူတာကို ယူလာပြီတဲ့။
       - (ken) 大[おお]きい お土産[みやげ] を 買[か]わなければ なりません ね。: I'll have to buy her a big souvenir. | Harus beli oleh-oleh besar, nih. | လက်ဆောင်ကြီးကြီး ဝယ်ရတော့မယ်။
     questions:
       - ask: What is Ken wearing? | Apa yang dipakai Ken? | ကဲန် ဘာဝတ်ထားလဲ။

@@ -28,7 +28,7 @@ words:
     - すし は しょうゆ で 食[た]べます。: I eat sushi with soy sauce. | Sushi saya makan dengan kecap asin. | ဆူရှီကို ပဲငံပြာရည်နဲ့ စားပါတယ်။
   もちろん:
     - of course | tentu saja | ဒါပေါ့
-    - 「手伝[てつだ]う？」 「うん、 もちろん。」: “Will you help?” “Of course.” | “Mau bantu?” “Tentu saja.” | “ကူမလား။” “ဒါပေါ့။”
+    - 「明日[あした] も 来[く]る？」 「うん、 もちろん。」: “Coming tomorrow too?” “Of course.” | “Besok datang juga?” “Tentu saja.” | “မနက်ဖြန်လည်း လာမလား။” “ဒါပေါ့။”
   彼女:
     - she; girlfriend | dia (perempuan); pacar | သူမ; ချစ်သူကောင်မလေး
     - 兄[あに] は 彼女[かのじょ] と 結婚[けっこん]する。: My brother is marrying his girlfriend. | Kakak akan menikahi pacarnya. | အစ်ကိုက သူ့ချစ်သူနဲ့ လက်ထပ်မယ်။
@@ -130,10 +130,10 @@ grammar:
       right: 明日[あした]、 暇[ひま]？
       why: Drop だ in a yes-or-no question. | Buang だ saat bertanya. | မေးရင် だ ဖြုတ်ပါ။
     neighbour:
-      〜ます か: Use that with strangers and seniors. | Itu untuk orang tak akrab. | အဲဒါက မရင်းနှီးသူအတွက်ပါ။
+      〜ます か: Use that with strangers and seniors. | Itu untuk orang tak akrab dan yang lebih tua. | အဲဒါက မရင်းနှီးသူနဲ့ လူကြီးအတွက်ပါ။
     examples:
       - ビール、 <飲[の]む>？: Want a beer? | Mau bir? | ဘီယာ သောက်မလား။
-      - うち に <来[こ]ない>？: Why not come over? | Main ke rumah, yuk? | အိမ် မလာဘူးလား။
+      - うち に <来[こ]ない>？: Why not come over? | Main ke rumah, yuk? | အိမ်ကို လာလည်ပါလား။
       - もう 宿題[しゅくだい] <した>？: Done your homework? | PR sudah dikerjakan? | အိမ်စာ လုပ်ပြီးပြီလား။
     exercises:
       - choose:
@@ -197,12 +197,12 @@ grammar:
     neighbour:
       〜ます: That just states a fact. | Itu hanya fakta. | အဲဒါက ရိုးရိုး ပြောတာပါ။
     examples:
-      - すみません、 バス が 遅[おく]れた <んです>。: Sorry, the bus was late, you see. | Maaf, soalnya busnya terlambat. | ဆောရီး၊ ကား နောက်ကျလို့ပါ။
+      - すみません、 バス が 遅[おく]れた <んです>。: Sorry, the bus was late, you see. | Maaf, soalnya busnya terlambat. | တောင်းပန်ပါတယ်၊ ကား နောက်ကျလို့ပါ။
       - どうして 泣[な]いて いる <んです> か。: Why are you crying? | Kenapa menangis? | ဘာလို့ ငိုနေတာလဲ။
       - 今日[きょう]、 誕生日[たんじょうび] な <んです>。: It's my birthday, you see. | Soalnya hari ini ulang tahun saya. | ဒီနေ့ မွေးနေ့မို့ပါ။
     exercises:
       - choose:
-          お酒[さけ] は 苦手[にがて] <な> んです。: I'm not good with alcohol, you see. | Soalnya saya tidak kuat alkohol. | အရက် မရလို့ပါ။
+          お酒[さけ] は 苦手[にがて] <な> んです。: I'm not good with alcohol, you see. | Soalnya saya tidak kuat alkohol. | အရက် မသောက်နိုင်လို့ပါ။
         wrong:
           だ: だ becomes な. | だ menjadi な. | だ က な ဖြစ်ပါတယ်။
           の: Use な here. | Pakai な. | な သုံးပါ။
@@ -220,7 +220,7 @@ grammar:
   without-naide:
     means: without doing | tanpa | မ…ဘဲ
     formation: ない form + で + verb | bentuk ない + で + kata kerja | ない ပုံစံ + で + ကြိယာ
-    explain: This says you do one thing without doing another. Only the last verb shows tense. | Artinya melakukan sesuatu tanpa hal lain. Waktu ditunjukkan kata kerja terakhir. | တစ်ခု မလုပ်ဘဲ နောက်တစ်ခု လုပ်တာပါ။ ကာလကို နောက်ဆုံးမှာ ပြပါတယ်။
+    explain: This says you do one thing without doing another. Only the last verb shows tense. | Artinya melakukan sesuatu tanpa melakukan hal lain. Waktu ditunjukkan kata kerja terakhir. | တစ်ခု မလုပ်ဘဲ နောက်တစ်ခု လုပ်တာပါ။ ကာလကို နောက်ဆုံးမှာ ပြပါတယ်။
     mistake:
       wrong: 砂糖[さとう] を 入[い]れなくて 飲[の]みます。
       right: 砂糖[さとう] を 入[い]れないで 飲[の]みます。
@@ -276,7 +276,7 @@ passages:
       - ¶ 去年[きょねん] は 両親[りょうしん] の メール を 読[よ]んで、 よく 泣[な]いた。: Last year I often cried over my parents' emails. | Tahun lalu aku sering menangis membaca surel orang tua. | မနှစ်က မိဘတွေရဲ့ မေးလ်ဖတ်ပြီး ခဏခဏ ငိုခဲ့တယ်။
       - みそ汁[しる] も 嫌[きら]い だった けど、 今[いま] は 毎朝[まいあさ] 作[つく]って いる。: I disliked miso soup, but now I make it every morning. | Dulu tak suka sup miso, tapi kini kubuat tiap pagi. | မီဆိုဟင်းချို မကြိုက်ခဲ့ပေမဲ့ အခု မနက်တိုင်း ချက်တယ်။
       - 今晩[こんばん] は 友達[ともだち] と いっぱい 笑[わら]った。 もう 悲[かな]しくない。: Tonight I laughed a lot with friends. I'm not sad now. | Malam ini aku banyak tertawa dengan teman. Tak sedih lagi. | ဒီည သူငယ်ချင်းတွေနဲ့ အားရအောင် ရယ်တယ်။ ဝမ်းမနည်းတော့ဘူး။
-      - 僕[ぼく] の 店[みせ] では、 うどん と ミャンマー の カレー を 出[だ]す つもり だ。: In my restaurant I mean to serve udon and Myanmar curry. | Di kedaiku nanti ada udon dan kari Myanmar. | ကိုယ့်ဆိုင်မှာ အူဒွန်နဲ့ မြန်မာဟင်း ရောင်းမယ်။
+      - 僕[ぼく] の 店[みせ] では、 うどん と ミャンマー の カレー を 出[だ]す つもり だ。: In my restaurant I mean to serve udon and Myanmar curry. | Di kedaiku nanti aku berniat menyajikan udon dan kari Myanmar. | ကိုယ့်ဆိုင်မှာ အူဒွန်နဲ့ မြန်မာဟင်း ရောင်းမယ်။
     questions:
       - ask: What does he make every morning? | Apa yang dibuatnya tiap pagi? | မနက်တိုင်း ဘာချက်လဲ။
         right: みそ汁[しる]
@@ -319,11 +319,11 @@ dialogues:
     scene: home
     lines:
       - (min) のど が 渇[かわ]いた ね。 ビール、 どう？: Thirsty, eh? How about a beer? | Haus, ya. Mau bir? | ရေငတ်တယ်နော်။ ဘီယာ သောက်မလား။
-      - (emma) 紅茶[こうちゃ] が いい。 明日[あした]、 早[はや]い んだ。: Tea for me. I'm up early tomorrow. | Teh saja. Besok harus pagi. | လက်ဖက်ရည်ပဲ။ မနက်ဖြန် စောလို့။
+      - (emma) 紅茶[こうちゃ] が いい。 明日[あした]、 早[はや]い んだ。: Tea for me. I'm up early tomorrow. | Teh saja. Besok harus bangun pagi. | လက်ဖက်ရည်ပဲ။ မနက်ဖြန် စောစော ထရမှာမို့။
       - (min) また 山[やま] に 登[のぼ]る の？: Climbing again? | Mendaki lagi? | တောင် ထပ်တက်မလို့လား။
       - (emma) ううん、 空港[くうこう] に 行[い]く んだ。 両親[りょうしん] が 来[く]る から。: No, I'm going to the airport. My parents are coming. | Nggak, ke bandara. Orang tuaku datang. | ဟင့်အင်း၊ လေဆိပ် သွားမှာ။ မိဘတွေ လာလို့။
       - (min) いい ニュース だ ね。 そろそろ 帰[かえ]る？: That's good news. Time to go, then? | Kabar baik. Sudah mau pulang? | သတင်းကောင်းပဲ။ ပြန်တော့မလား။
-      - (emma) うん。 おなか は いっぱい だ けど、 その バナナ を 食[た]べて から ね。: Yes. I'm full, but after that banana. | Iya. Kenyang, tapi makan pisang itu dulu. | အင်း။ ဗိုက်ပြည့်ပေမဲ့ ငှက်ပျောသီး စားပြီးမှ။
+      - (emma) うん。 おなか は いっぱい だ けど、 その バナナ を 食[た]べて から ね。: Yes. I'm full, but I'll eat that banana first. | Iya. Kenyang, tapi makan pisang itu dulu. | အင်း။ ဗိုက်ပြည့်ပေမဲ့ ငှက်ပျောသီး စားပြီးမှ။
     questions:
       - ask: What will Emma drink? | Emma minum apa? | အမ်မာ ဘာသောက်မလဲ။
         right: 紅茶[こうちゃ]
