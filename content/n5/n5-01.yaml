@@ -332,7 +332,7 @@ passages:
     lines:
       - ¶ はじめまして。 アニ です。 インドネシア 人[じん] です。: Nice to meet you. I am Ani. I am Indonesian. | Salam kenal. Saya Ani. Saya orang Indonesia. | တွေ့ရတာ ဝမ်းသာပါတယ်။ အာနီပါ။ အင်ဒိုနီးရှား လူမျိုးပါ။
       - 毎日[まいにち] さくらホーム に 行[い]きます。: I go to Sakura Home every day. | Setiap hari saya pergi ke Panti Sakura. | နေ့တိုင်း ဆာကူရာ ဘိုးဘွားရိပ်သာကို သွားပါတယ်။
-      - 仕事[しごと] は 忙[いそが]しい です。 でも、 とても 楽[たの]しい です。: My job is busy. But it is great fun. | Pekerjaan saya sibuk. Tetapi sangat menyenangkan. | အလုပ် များပါတယ်။ ဒါပေမဲ့ အရမ်း ပျော်စရာကောင်းပါတယ်။
+      - 仕事[しごと] は 忙[いそが]しい です。 でも、 とても 楽[たの]しい です。: My job keeps me busy. But it is great fun. | Pekerjaan saya padat. Tetapi sangat menyenangkan. | အလုပ် များပါတယ်။ ဒါပေမဲ့ အရမ်း ပျော်စရာကောင်းပါတယ်။
       - ¶ わたし は 英語[えいご] と 日本語[にほんご] を 少[すこ]し 話[はな]します。: I speak a little English and Japanese. | Saya bisa sedikit berbahasa Inggris dan Jepang. | ကျွန်မ အင်္ဂလိပ်စကားနဲ့ ဂျပန်စကား နည်းနည်း ပြောပါတယ်။
       - 漢字[かんじ] は 難[むずか]しい です。: Kanji are difficult. | Kanji itu sulit. | ခန်းဂျီးက ခက်ပါတယ်။
       - 毎日[まいにち] 友達[ともだち] の ノート を 読[よ]みます。: I read my friend's notebook every day. | Setiap hari saya membaca buku catatan teman. | နေ့တိုင်း သူငယ်ချင်းရဲ့ မှတ်စုစာအုပ်ကို ဖတ်ပါတယ်။
@@ -378,7 +378,7 @@ dialogues:
     lines:
       - (min) こんばんは。 あのう、 英語[えいご] の 先生[せんせい] です か。: Good evening. Um, are you the English teacher? | Selamat malam. Anu, apakah Anda guru bahasa Inggris? | မင်္ဂလာ ညချမ်းပါ။ ဟို… အင်္ဂလိပ်စာ ဆရာမလား။
       - (emma) いいえ、 わたし も 学生[がくせい] です。 エマ です。: No, I am a student too. I am Emma. | Bukan, saya juga murid. Saya Emma. | မဟုတ်ပါဘူး၊ ကျွန်မလည်း ကျောင်းသူပါ။ အမ်မာပါ။
-      - (min) あ、 すみません。 ミン です。 ミャンマー 人[じん] です。: Oh, sorry. I am Min. I am from Myanmar. | Oh, maaf. Saya Min. Saya orang Myanmar. | အော်၊ တောင်းပန်ပါတယ်။ မင်းပါ။ မြန်မာလူမျိုးပါ။
+      - (min) あ、 すみません。 ミン です。 ミャンマー 人[じん] です。: Oh, sorry. I am Min. I am from Myanmar. | Oh, maaf. Saya Min. Saya orang Myanmar. | အော်၊ တောင်းပန်ပါတယ်။ ကိုမင်းပါ။ မြန်မာလူမျိုးပါ။
       - (emma) ミン さん は 毎日[まいにち] 勉強[べんきょう]します か。: Do you study every day, Min? | Apakah Min belajar setiap hari? | မင်းဆန်းက နေ့တိုင်း စာလေ့လာသလား။
       - (min) はい。 毎日[まいにち] この 小[ちい]さい 本[ほん] を 読[よ]みます。: Yes. I read this little book every day. | Ya. Setiap hari saya membaca buku kecil ini. | ဟုတ်ကဲ့။ နေ့တိုင်း ဒီစာအုပ်လေးကို ဖတ်ပါတယ်။
       - (emma) すごい！ その 本[ほん] は 漢字[かんじ] の 本[ほん] です か。: Wow! Is that a kanji book? | Hebat! Apakah itu buku kanji? | တော်လိုက်တာ။ အဲဒီစာအုပ်က ခန်းဂျီး စာအုပ်လား။

@@ -357,7 +357,7 @@ passages:
     title: A message from Ms Mori | Pesan dari Bu Mori | မိုရိဆန်းဆီက စာ
     lines:
       - ¶ アニ さん、 おつかれさま です。: Thank you for your work, Ani. | Ani, terima kasih atas kerja kerasnya. | အာနီဆန်း၊ ပင်ပန်းသွားပြီနော်။
-      - 仕事[しごと] は いつも 九時[くじ] から です。: Work always starts at nine. | Kerja biasanya mulai pukul sembilan. | အလုပ်က အမြဲ ကိုးနာရီကနေ စပါတယ်။
+      - 仕事[しごと] は いつも 九時[くじ] から です。: Work usually starts at nine. | Kerja biasanya mulai pukul sembilan. | အလုပ်က ခါတိုင်း ကိုးနာရီကနေ စပါတယ်။
       - でも、 明日[あした] は 八時[はちじ] から おねがいします。: But tomorrow, please start at eight. | Tetapi besok tolong mulai pukul delapan. | ဒါပေမဲ့ မနက်ဖြန် ရှစ်နာရီကနေ ဆင်းပေးပါ။
       - 十時[じゅうじ] ごろ 青木[あおき] さん の 友達[ともだち] が 来[き]ます。: Mr Aoki's friends are coming around ten. | Sekitar pukul sepuluh teman-teman Pak Aoki datang. | ဆယ်နာရီလောက် အာအိုကိဆန်းရဲ့ သူငယ်ချင်းတွေ လာပါမယ်။
       - 午後[ごご] は 青木[あおき] さん の へや で 小[ちい]さい パーティー が あります。: In the afternoon there is a small party in Mr Aoki's room. | Setelah tengah hari ada pesta kecil di kamar Pak Aoki. | မွန်းလွဲပိုင်းမှာ အာအိုကိဆန်းရဲ့ အခန်းမှာ ပါတီပွဲလေး ရှိပါတယ်။

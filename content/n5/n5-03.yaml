@@ -16,7 +16,7 @@ words:
     - 次[つぎ] の バス は 何時[なんじ] です か。: What time is the next bus? | Bus berikutnya pukul berapa? | နောက်ဘတ်စ်ကားက ဘယ်နှနာရီလဲ။
   百:
     - hundred | seratus | တစ်ရာ
-    - 一[いち] から 百[ひゃく] まで 日本語[にほんご] で 読[よ]みます。: I read from one to a hundred in Japanese. | Saya membaca satu sampai seratus dalam bahasa Jepang. | တစ်ကနေ တစ်ရာအထိ ဂျပန်လို ဖတ်ပါတယ်။
+    - 一[いち] から 百[ひゃく] まで 日本語[にほんご] で 言[い]います。: I say the numbers from one to a hundred in Japanese. | Saya menyebutkan angka satu sampai seratus dalam bahasa Jepang. | တစ်ကနေ တစ်ရာအထိ ဂျပန်လို ဆိုပါတယ်။
   千:
     - thousand | seribu | တစ်ထောင်
     - この ラーメン は 千[せん] 円[えん] です。: This ramen is a thousand yen. | Ramen ini seribu yen. | ဒီရာမင်းက ယန်း တစ်ထောင်ပါ။
@@ -40,7 +40,7 @@ words:
     - 三番線[さんばんせん] に 電車[でんしゃ] が 来[き]ます。: A train is coming in on track three. | Kereta akan masuk di jalur tiga. | လမ်းနံပါတ် သုံးကို ရထား ဝင်လာပါမယ်။
   近い:
     - near | dekat | နီးတဲ့
-    - うち は えき から 近[ちか]い です。 二分[にふん] です。: My home is near the station. It is two minutes. | Rumah saya dekat dari stasiun. Dua menit saja. | အိမ်က ဘူတာနဲ့ နီးပါတယ်။ နှစ်မိနစ်ပါပဲ။
+    - うち は えき から 近[ちか]い です。 二分[にふん] です。: My home is near the station. It is two minutes. | Rumah saya dekat dengan stasiun. Dua menit saja. | အိမ်က ဘူတာနဲ့ နီးပါတယ်။ နှစ်မိနစ်ပါပဲ။
   一緒に:
     - together | bersama-sama | အတူတူ
     - アニ さん と エマ さん は いつも 一緒[いっしょ]に 帰[かえ]ります。: Ani and Emma always go home together. | Ani dan Emma selalu pulang bersama. | အာနီဆန်းနဲ့ အမ်မာဆန်းက အမြဲ အတူတူ ပြန်ပါတယ်။
@@ -231,7 +231,7 @@ grammar:
     examples:
       - えき まで 五分[ごふん] <ぐらい> です。: It is about five minutes to the station. | Ke stasiun kira-kira lima menit. | ဘူတာအထိ ငါးမိနစ်လောက်ပါ။
       - タクシー は 二千円[にせんえん] <ぐらい> です。: A taxi is about 2,000 yen. | Ongkos taksi kira-kira 2.000 yen. | တက္ကစီခက ယန်း နှစ်ထောင်လောက်ပါ။
-      - 毎日[まいにち] 一[いち] 時間[じかん] <ぐらい> 勉強[べんきょう]します。: I study for about an hour every day. | Saya belajar kira-kira satu jam setiap hari. | နေ့တိုင်း တစ်နာရီကြာလောက် စာလေ့လာပါတယ်။
+      - 毎日[まいにち] 一[いち] 時間[じかん] <ぐらい> 勉強[べんきょう]します。: I study for about an hour every day. | Saya belajar kira-kira satu jam setiap hari. | နေ့တိုင်း တစ်နာရီလောက် စာလေ့လာပါတယ်။
     exercises:
       - choose:
           この かばん は 三千円[さんぜんえん] <ぐらい> です。: This bag is about 3,000 yen. | Tas ini kira-kira 3.000 yen. | ဒီအိတ်က ယန်း သုံးထောင်လောက်ပါ။
@@ -239,7 +239,7 @@ grammar:
           ごろ: ごろ is never used with prices. | ごろ tidak dipakai untuk harga. | ごろ ကို ဈေးနှုန်းနဲ့ မသုံးပါဘူး။
           まで: まで means “up to”. | まで berarti “sampai”. | まで က “အထိ” ပါ။
       - choose:
-          昨日[きのう] は 八[はち] 時間[じかん] <ぐらい> 働[はたら]きました。: I worked for about eight hours yesterday. | Kemarin saya bekerja kira-kira delapan jam. | မနေ့က ရှစ်နာရီကြာလောက် အလုပ်လုပ်ခဲ့ပါတယ်။
+          昨日[きのう] は 八[はち] 時間[じかん] <ぐらい> 働[はたら]きました。: I worked for about eight hours yesterday. | Kemarin saya bekerja kira-kira delapan jam. | မနေ့က ရှစ်နာရီလောက် အလုပ်လုပ်ခဲ့ပါတယ်။
         wrong:
           ごろ: ごろ is for a point in time. | ごろ untuk titik waktu. | ごろ က အချိန်အမှတ်အတွက်ပါ။
           に: A length of time takes no に. | Lama waktu tidak memakai に. | ကြာချိန်နောက်မှာ に မထည့်ပါဘူး။

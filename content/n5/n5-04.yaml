@@ -61,7 +61,7 @@ words:
     - 富士山[ふじさん] は 今[いま] 白[しろ]い です。: Mount Fuji is white now. | Gunung Fuji sekarang putih. | ဖူဂျီတောင်က အခု ဖြူနေပါတယ်။
   お金:
     - money | uang | ပိုက်ဆံ
-    - お金[かね] が ありません。 今日[きょう] は 買[か]いません。: I have no money. I won't buy it today. | Saya tidak punya uang. Hari ini tidak membeli. | ပိုက်ဆံ မရှိပါဘူး။ ဒီနေ့ မဝယ်ပါဘူး။
+    - お金[かね] が ありません。 今日[きょう] は 買[か]いません。: I have no money. I won't buy it today. | Saya tidak punya uang. Hari ini saya tidak membelinya. | ပိုက်ဆံ မရှိပါဘူး။ ဒီနေ့ မဝယ်ပါဘူး။
   要る:
     - to be needed | perlu | လိုအပ်တယ်
     - はし は 要[い]ります か。: Do you need chopsticks? | Perlu sumpit? | တူ လိုပါသလား။
@@ -324,7 +324,7 @@ passages:
       - 野菜[やさい] は 要[い]りません。 まだ たくさん あります。: We don't need vegetables. We still have plenty. | Sayur tidak perlu. Masih ada banyak. | ဟင်းသီးဟင်းရွက် မလိုပါဘူး။ အများကြီး ရှိပါသေးတယ်။
       - ¶ ケン の アイス は 一[ひと]つ だけ です よ。 昨日[きのう] は 四[よっ]つ 食[た]べました ね。: Only one ice cream for you, Ken. You ate four yesterday, didn't you? | Es krim untuk Ken satu saja, ya. Kemarin makan empat, kan? | ကဲန်အတွက် ရေခဲမုန့်က တစ်ခုပဲနော်။ မနေ့က လေးခု စားခဲ့တယ် မဟုတ်လား။
     questions:
-      - ask: What should Ken not buy? | Apa yang tidak perlu dibeli Ken? | ကဲန် ဘာကို ဝယ်စရာ မလိုဘူးလဲ။
+      - ask: What does Ken not need to buy? | Apa yang tidak perlu dibeli Ken? | ကဲန် ဘာကို ဝယ်စရာ မလိုသလဲ။
         right: 野菜[やさい]
         wrong:
           - 果物[くだもの]

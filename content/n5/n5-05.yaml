@@ -33,8 +33,8 @@ words:
     - below; under | bawah | အောက်
     - 大[おお]きい 木[き] の 下[した] で 友達[ともだち] を 待[ま]ちました。: I waited for my friend under a big tree. | Saya menunggu teman di bawah pohon besar. | သစ်ပင်ကြီးအောက်မှာ သူငယ်ချင်းကို စောင့်ခဲ့ပါတယ်။
   ベッド:
-    - bed | tempat tidur | ကုတင်
-    - 青木[あおき] さん は いつも この ベッド で 寝[ね]ます。: Mr Aoki always sleeps in this bed. | Pak Aoki selalu tidur di tempat tidur ini. | အာအိုကိဆန်းက အမြဲ ဒီကုတင်မှာ အိပ်ပါတယ်။
+    - bed | tempat tidur | ခုတင်
+    - 青木[あおき] さん は いつも この ベッド で 寝[ね]ます。: Mr Aoki always sleeps in this bed. | Pak Aoki selalu tidur di tempat tidur ini. | အာအိုကိဆန်းက အမြဲ ဒီခုတင်မှာ အိပ်ပါတယ်။
   何か:
     - something | sesuatu | တစ်ခုခု
     - 何[なに]か 飲[の]みます か。 おちゃ が あります よ。: Will you have something to drink? I have tea. | Mau minum sesuatu? Ada teh, lho. | တစ်ခုခု သောက်မလား။ လက်ဖက်ရည်ကြမ်း ရှိပါတယ်။
@@ -43,9 +43,9 @@ words:
     - 夜[よる] は 車[くるま] が 来[き]ません。 とても 静[しず]か です。: No cars come at night. It is very quiet. | Malam hari tidak ada mobil lewat. Sangat sepi. | ညဆို ကား မလာပါဘူး။ အရမ်း တိတ်ဆိတ်ပါတယ်။
   隣:
     - next door; next to | sebelah | ဘေးချင်းကပ်
-    - はじめまして。 隣[となり] の へや の ミン です。: Nice to meet you. I am Min from the room next door. | Salam kenal. Saya Min dari kamar sebelah. | တွေ့ရတာ ဝမ်းသာပါတယ်။ ဘေးခန်းက မင်းပါ။
+    - はじめまして。 隣[となり] の へや の ミン です。: Nice to meet you. I am Min from the room next door. | Salam kenal. Saya Min dari kamar sebelah. | တွေ့ရတာ ဝမ်းသာပါတယ်။ ဘေးခန်းက ကိုမင်းပါ။
   前:
-    - front; before | depan; sebelum | အရှေ့
+    - front; before | depan; sebelum | အရှေ့; မတိုင်ခင်
     - えき の 前[まえ] で タクシー に 乗[の]りました。: I got into a taxi in front of the station. | Saya naik taksi di depan stasiun. | ဘူတာရှေ့မှာ တက္ကစီ စီးခဲ့ပါတယ်။
   ドア:
     - door | pintu | တံခါး
@@ -70,7 +70,7 @@ words:
     - すみません、 誰[だれ]か います か。: Excuse me, is anyone there? | Permisi, ada orang? | တစ်ဆိတ်လောက်၊ တစ်ယောက်ယောက် ရှိပါသလား။
   狭い:
     - cramped; narrow | sempit | ကျဉ်းတဲ့
-    - この へや は 狭[せま]い です。 ベッド は 置[お]きません。: This room is cramped. I won't put a bed in it. | Kamar ini sempit. Saya tidak menaruh tempat tidur. | ဒီအခန်းက ကျဉ်းပါတယ်။ ကုတင် မထားပါဘူး။
+    - この へや は 狭[せま]い です。 ベッド は 置[お]きません。: This room is cramped. I won't put a bed in it. | Kamar ini sempit. Saya tidak menaruh tempat tidur. | ဒီအခန်းက ကျဉ်းပါတယ်။ ခုတင် မထားပါဘူး။
   時計:
     - clock; watch | jam (benda) | နာရီ (ပစ္စည်း)
     - 時計[とけい] を 見[み]ました。 もう 十時[じゅうじ] です。: I looked at the clock. It is already ten. | Saya melihat jam. Sudah pukul sepuluh. | နာရီကို ကြည့်လိုက်ပါတယ်။ ဆယ်နာရီ ထိုးနေပါပြီ။
@@ -315,7 +315,7 @@ passages:
     lines:
       - ¶ わたし の へや は 古[ふる]い アパート の 二階[にかい] に あります。: My room is on the second floor of an old apartment building. | Kamar saya ada di lantai dua sebuah apartemen tua. | ကျွန်တော့် အခန်းက တိုက်ခန်းတွဲ အဟောင်းရဲ့ ဒုတိယထပ်မှာ ရှိပါတယ်။
       - 少[すこ]し 狭[せま]い です。 でも、 静[しず]か な へや です。: It is a little cramped. But it is a quiet room. | Agak sempit. Tetapi kamarnya tenang. | နည်းနည်း ကျဉ်းပါတယ်။ ဒါပေမဲ့ တိတ်ဆိတ်တဲ့ အခန်းပါ။
-      - ベッド と 机[つくえ] と 小[ちい]さい 冷蔵庫[れいぞうこ] が あります。: There is a bed, a desk and a small fridge. | Ada tempat tidur, meja tulis, dan kulkas kecil. | ကုတင်၊ စာရေးစားပွဲနဲ့ ရေခဲသေတ္တာ အသေး ရှိပါတယ်။
+      - ベッド と 机[つくえ] と 小[ちい]さい 冷蔵庫[れいぞうこ] が あります。: There is a bed, a desk and a small fridge. | Ada tempat tidur, meja tulis, dan kulkas kecil. | ခုတင်၊ စာရေးစားပွဲနဲ့ ရေခဲသေတ္တာ အသေး ရှိပါတယ်။
       - テレビ は 要[い]りません。: I don't need a television. | Saya tidak perlu televisi. | တီဗီတော့ မလိုပါဘူး။
       - ¶ 昨日[きのう]、 机[つくえ] を 窓[まど] の 前[まえ] に 置[お]きました。: Yesterday I put the desk in front of the window. | Kemarin saya menaruh meja di depan jendela. | မနေ့က စားပွဲကို ပြတင်းပေါက်ရှေ့မှာ ထားလိုက်ပါတယ်။
       - 窓[まど] の 外[そと] に 富士山[ふじさん] が あります。 これ が わたし の テレビ です。: Outside the window is Mount Fuji. This is my television. | Di luar jendela ada Gunung Fuji. Inilah televisi saya. | ပြတင်းပေါက် အပြင်မှာ ဖူဂျီတောင် ရှိပါတယ်။ ဒါက ကျွန်တော့် တီဗီပါပဲ။
@@ -361,7 +361,7 @@ dialogues:
       - (aoki) アニ さん、 わたし の 時計[とけい] が ありません。: Ani, my watch is gone. | Ani, jam tangan saya tidak ada. | အာနီဆန်း၊ ကျွန်တော့် နာရီ မရှိတော့ဘူး။
       - (ani) 机[つくえ] の 上[うえ] は 見[み]ました か。: Have you looked on the desk? | Sudah melihat di atas meja? | စားပွဲပေါ်မှာ ကြည့်ပြီးပြီလား။
       - (aoki) 見[み]ました。 何[なに] も ありません。: I have. There's nothing there. | Sudah. Tidak ada apa-apa. | ကြည့်ပြီးပြီ။ ဘာမှ မရှိဘူး။
-      - (ani) あ、 ベッド の 下[した] に 何[なに]か あります よ。 これ は タオル です ね。: Oh, there's something under the bed. This is a towel. | Oh, ada sesuatu di bawah tempat tidur. Ini handuk, ya. | အော်၊ ကုတင်အောက်မှာ တစ်ခုခု ရှိတယ်။ ဒါက မျက်နှာသုတ်ပဝါပဲ။
+      - (ani) あ、 ベッド の 下[した] に 何[なに]か あります よ。 これ は タオル です ね。: Oh, there's something under the bed. This is a towel. | Oh, ada sesuatu di bawah tempat tidur. Ini handuk, ya. | အော်၊ ခုတင်အောက်မှာ တစ်ခုခု ရှိတယ်။ ဒါက မျက်နှာသုတ်ပဝါပဲ။
       - (aoki) 昨日[きのう] お風呂[ふろ] に 入[はい]りました。 あ、 時計[とけい] は あの 箱[はこ] の 中[なか] です。: I had a bath yesterday. Ah, the watch is in that box. | Kemarin saya mandi. Ah, jamnya di dalam kotak itu. | မနေ့က ရေချိုးခဲ့တယ်။ အော်၊ နာရီက ဟိုဘူးထဲမှာပဲ။
       - (ani) 窓[まど] の そば の 箱[はこ] です ね。 ありました！ きれい な 時計[とけい] です ね。: The box by the window? Here it is! What a beautiful watch. | Kotak di dekat jendela, ya. Ketemu! Jamnya bagus, ya. | ပြတင်းပေါက်နားက ဘူးနော်။ တွေ့ပြီ။ လှတဲ့ နာရီပဲ။
       - (aoki) 古[ふる]い 友達[ともだち] です よ。 いつも 一緒[いっしょ]に 富士山[ふじさん] へ 行[い]きました。: It's an old friend. We always went to Mount Fuji together. | Dia teman lama saya. Kami selalu pergi ke Gunung Fuji bersama. | မိတ်ဆွေဟောင်းပေါ့။ ဖူဂျီတောင်ကို အမြဲ အတူ သွားခဲ့ကြတာ။

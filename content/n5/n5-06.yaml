@@ -145,7 +145,7 @@ grammar:
           好[す]きくない です: 好[す]き is not an い-adjective. | 好[す]き bukan kata sifat い. | 好[す]き က い နာမဝိသေသန မဟုတ်ပါဘူး။
           好[す]き です: This says that you like it. | Ini berarti suka. | ဒါက ကြိုက်တယ်လို့ ဆိုလိုပါတယ်။
       - order:
-          モチ は <狭[せま]い / 箱[はこ] / が / 好[す]き です>。: Mochi likes tight boxes. | Mochi suka kotak yang sempit. | မိုချီက ကျဉ်းတဲ့ ဘူးကို ကြိုက်ပါတယ်။
+          モチ は <狭[せま]い / 箱[はこ] / が / 好[す]き です>。: Mochi likes tight boxes. | Mochi suka kotak yang sempit. | မိုချီက ကျဉ်းတဲ့ ပုံးကို ကြိုက်ပါတယ်။
       - spot:
           森[もり] さん は 果物[くだもの] が <好[す]き です>。: Ms Mori likes fruit. | Bu Mori suka buah. | မိုရိဆန်းက သစ်သီး ကြိုက်ပါတယ်။
         error: 好[す]き します
@@ -166,7 +166,7 @@ grammar:
       - <どんな> へや が 欲[ほ]しい です か。: What kind of room do you want? | Ingin kamar yang seperti apa? | ဘယ်လို အခန်းမျိုး လိုချင်လဲ။
     exercises:
       - choose:
-          <どんな> 仕事[しごと] を します か。: What kind of work do you do? | Pekerjaan seperti apa yang Anda lakukan? | ဘယ်လို အလုပ်မျိုး လုပ်သလဲ။
+          <どんな> 仕事[しごと] を します か。: What kind of work will you do? | Pekerjaan seperti apa yang akan Anda lakukan? | ဘယ်လို အလုပ်မျိုး လုပ်မလဲ။
         wrong:
           どれ: どれ stands without a noun. | どれ tidak diikuti kata benda. | どれ ကို နာမ်မပါဘဲ သုံးပါတယ်။
           どこ: どこ asks where. | どこ menanyakan tempat. | どこ က နေရာကို မေးတာပါ။
@@ -231,7 +231,7 @@ grammar:
       - パーティー は 六時[ろくじ] <に しました>。: We decided on six o'clock for the party. | Pestanya kami tetapkan pukul enam. | ပါတီပွဲကို ခြောက်နာရီလို့ သတ်မှတ်လိုက်ပါတယ်။
     exercises:
       - choose:
-          朝[あさ]ご飯[はん] は パン <に> します。: I'll have bread for breakfast. | Untuk sarapan saya pilih roti. | မနက်စာကို ပေါင်မုန့် ရွေးပါမယ်။
+          朝[あさ]ご飯[はん] は パン <に> します。: I'll have bread for breakfast. | Untuk sarapan saya pilih roti. | မနက်စာအတွက် ပေါင်မုန့် ရွေးပါမယ်။
         wrong:
           を: Bread is not an activity. | Roti bukan kegiatan. | ပေါင်မုန့်က လုပ်ဆောင်မှု မဟုတ်ပါဘူး။
           が: が would make the bread the doer. | が menjadikan roti sebagai pelaku. | が ဆိုရင် ပေါင်မုန့်က ကတ္တား ဖြစ်သွားပါမယ်။
@@ -314,7 +314,7 @@ passages:
   lunch-menu:
     title: Lunch at the diner | Menu siang rumah makan | ထမင်းဆိုင်ရဲ့ နေ့လယ်စာ
     lines:
-      - ¶ 今日[きょう] の 昼[ひる]ご飯[はん] は 三[みっ]つ あります。: There are three lunches today. | Hari ini ada tiga menu makan siang. | ဒီနေ့ နေ့လယ်စာ သုံးမျိုး ရှိပါတယ်။
+      - ¶ 今日[きょう] の 昼[ひる]ご飯[はん] は 三[みっ]つ あります。: There are three lunch options today. | Hari ini ada tiga menu makan siang. | ဒီနေ့ နေ့လယ်စာ သုံးမျိုး ရှိပါတယ်။
       - 鶏肉[とりにく] の カレー は 七百円[ななひゃくえん] です。 とても 辛[から]い です。: The chicken curry is 700 yen. It is very spicy. | Kari ayam 700 yen. Rasanya sangat pedas. | ကြက်သား ကာရီဟင်းက ယန်း ခုနစ်ရာပါ။ အရမ်း စပ်ပါတယ်။
       - 豚肉[ぶたにく] の ラーメン は 八百円[はっぴゃくえん] です。 辛[から]くない です。: The pork ramen is 800 yen. It is not spicy. | Ramen babi 800 yen. Tidak pedas. | ဝက်သား ရာမင်းက ယန်း ရှစ်ရာပါ။ မစပ်ပါဘူး။
       - 魚[さかな] の べんとう は 九百円[きゅうひゃくえん] です。 塩[しお] だけ で 作[つく]りました。: The fish bento is 900 yen. It is seasoned only with salt. | Bento ikan 900 yen. Bumbunya hanya garam. | ငါး ထမင်းဘူးက ယန်း ကိုးရာပါ။ ဆားနဲ့ပဲ ချက်ထားပါတယ်။
@@ -338,7 +338,7 @@ passages:
     lines:
       - ¶ わたし は 料理[りょうり] が 大好[だいす]き です。 日本[にほん] で レストラン を 作[つく]りたい です。: I love cooking. I want to open a restaurant in Japan. | Saya sangat suka memasak. Saya ingin membuka restoran di Jepang. | ကျွန်တော် ဟင်းချက်တာ အရမ်းကြိုက်ပါတယ်။ ဂျပန်မှာ စားသောက်ဆိုင် ဖွင့်ချင်ပါတယ်။
       - ¶ 昨日[きのう]、 友達[ともだち] が 二人[ふたり] 来[き]ました。: Yesterday two friends came over. | Kemarin dua teman datang. | မနေ့က သူငယ်ချင်း နှစ်ယောက် လာပါတယ်။
-      - 晩[ばん]ご飯[はん] は 鶏肉[とりにく] の カレー に しました。: I chose chicken curry for dinner. | Untuk makan malam saya memilih kari ayam. | ညစာကို ကြက်သားဟင်း ရွေးလိုက်ပါတယ်။
+      - 晩[ばん]ご飯[はん] は 鶏肉[とりにく] の カレー に しました。: I chose chicken curry for dinner. | Untuk makan malam saya memilih kari ayam. | ညစာအတွက် ကြက်သားဟင်း ရွေးလိုက်ပါတယ်။
       - でも、 誰[だれ] も あまり 食[た]べません。 カレー が あまい です。: But nobody eats much. The curry is sweet. | Tetapi tidak ada yang makan banyak. Karinya manis. | ဒါပေမဲ့ ဘယ်သူမှ သိပ်မစားပါဘူး။ ဟင်းက ချိုနေပါတယ်။
       - 台所[だいどころ] の 袋[ふくろ] を よく 見[み]ました。 塩[しお] じゃありません。 砂糖[さとう] です！: I took a good look at the bag in the kitchen. It isn't salt. It's sugar! | Saya mengamati kantong di dapur. Bukan garam. Gula! | မီးဖိုချောင်က အထုပ်ကို သေချာ ကြည့်လိုက်ပါတယ်။ ဆား မဟုတ်ပါဘူး။ သကြားပါ။
       - 今日[きょう] から 食[た]べ物[もの] の 漢字[かんじ] を 勉強[べんきょう]します。: From today I will study the kanji for food. | Mulai hari ini saya belajar kanji makanan. | ဒီနေ့ကစပြီး အစားအစာ ခန်းဂျီးတွေကို လေ့လာပါမယ်။
@@ -363,7 +363,7 @@ dialogues:
       - (man) こんにちは。 こちら の 席[せき] へ どうぞ。 どれ に します か。: Hello. This seat, please. Which will you have? | Selamat siang. Silakan duduk di sini. Mau pesan yang mana? | မင်္ဂလာပါ။ ဒီခုံကို ကြွပါ။ ဘယ်ဟာ မှာမလဲ။
       - (ani) この ラーメン は どんな にく を 使[つか]います か。: What kind of meat do you use in this ramen? | Ramen ini memakai daging apa? | ဒီရာမင်းမှာ ဘာအသား သုံးလဲ။
       - (man) 豚肉[ぶたにく] です。: Pork. | Daging babi. | ဝက်သားပါ။
-      - (ani) わたし は 豚肉[ぶたにく] と お酒[さけ] は ちょっと…。: I'm afraid I don't have pork or alcohol. | Maaf, saya tidak bisa daging babi dan alkohol. | ကျွန်မက ဝက်သားနဲ့ အရက်တော့ မဖြစ်လို့ပါ။
+      - (ani) わたし は 豚肉[ぶたにく] と お酒[さけ] は ちょっと…。: I'm afraid I can't have pork or alcohol. | Maaf, saya tidak bisa mengonsumsi daging babi dan alkohol. | ကျွန်မက ဝက်သားနဲ့ အရက်တော့ မဖြစ်လို့ပါ။
       - (man) じゃあ、 野菜[やさい] の カレー か、 魚[さかな] は どう です か。 お酒[さけ] も 入[い]れません。: Then how about the vegetable curry or the fish? We put no alcohol in them either. | Kalau begitu, bagaimana kalau kari sayur atau ikan? Alkohol juga tidak kami masukkan. | ဒါဆို အသီးအရွက် ကာရီဟင်း ဒါမှမဟုတ် ငါးဆို ဘယ်လိုလဲ။ အရက်လည်း မထည့်ပါဘူး။
       - (ani) カレー に します。 辛[から]い 料理[りょうり] が 食[た]べたい です。: I'll have the curry. I want something spicy. | Saya pilih kari. Saya ingin makan masakan pedas. | ကာရီဟင်း ယူမယ်။ စပ်တဲ့ဟင်း စားချင်လို့ပါ။
       - (man) 一[いち] から 五[ご] まで あります。 五[ご] は とても 辛[から]い です よ。: It goes from one to five. Five is very spicy. | Ada tingkat satu sampai lima. Lima sangat pedas, lho. | အဆင့် တစ်ကနေ ငါးအထိ ရှိပါတယ်။ ငါးက အရမ်း စပ်တယ်ဗျ။

@@ -43,7 +43,7 @@ words:
     - この 本[ほん] は 面白[おもしろ]い です。 もういちど 読[よ]みたい です。: This book is interesting. I want to read it again. | Buku ini menarik. Saya ingin membacanya sekali lagi. | ဒီစာအုပ်က စိတ်ဝင်စားစရာ ကောင်းပါတယ်။ နောက်တစ်ခေါက် ဖတ်ချင်ပါတယ်။
   時々:
     - sometimes | kadang-kadang | တစ်ခါတလေ
-    - いつも 自転車[じてんしゃ] です。 でも、 時々[ときどき] 歩[ある]きます。: I usually cycle. But sometimes I walk. | Biasanya saya naik sepeda. Tetapi kadang-kadang berjalan kaki. | အမြဲ စက်ဘီး စီးပါတယ်။ ဒါပေမဲ့ တစ်ခါတလေ လမ်းလျှောက်ပါတယ်။
+    - いつも 自転車[じてんしゃ] です。 でも、 時々[ときどき] 歩[ある]きます。: I usually cycle. But sometimes I walk. | Biasanya saya naik sepeda. Tetapi kadang-kadang berjalan kaki. | ခါတိုင်း စက်ဘီး စီးပါတယ်။ ဒါပေမဲ့ တစ်ခါတလေ လမ်းလျှောက်ပါတယ်။
   来週:
     - next week | minggu depan | နောက်အပတ်
     - 来週[らいしゅう] から 新[あたら]しい 仕事[しごと] が 始[はじ]まります。: My new job starts next week. | Pekerjaan baru dimulai minggu depan. | နောက်အပတ်ကစပြီး အလုပ်သစ် စပါမယ်။

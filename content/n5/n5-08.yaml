@@ -55,7 +55,7 @@ words:
     - ケン さん は 大学[だいがく] で 英語[えいご] を 勉強[べんきょう]します。: Ken studies English at university. | Ken belajar bahasa Inggris di universitas. | ကဲန်ဆန်းက တက္ကသိုလ်မှာ အင်္ဂလိပ်စာ လေ့လာပါတယ်။
   親切:
     - helpful; kind | ramah; suka menolong | ကူညီတတ်တဲ့
-    - えき が 分[わ]かりませんでした が、 親切[しんせつ] な 人[ひと] に 会[あ]いました。: I couldn't find the station, but I met a helpful person. | Saya tidak tahu letak stasiun, tetapi bertemu orang yang suka menolong. | ဘူတာကို မသိပေမဲ့ ကူညီတတ်တဲ့ သူနဲ့ တွေ့ခဲ့ပါတယ်။
+    - えき が 分[わ]かりませんでした が、 親切[しんせつ] な 人[ひと] に 会[あ]いました。: I couldn't find the station, but I met a helpful person. | Saya tidak tahu letak stasiun, tetapi bertemu orang yang suka menolong. | ဘူတာ ဘယ်မှာလဲ မသိပေမဲ့ ကူညီတတ်တဲ့ သူနဲ့ တွေ့ခဲ့ပါတယ်။
   おばあさん:
     - grandmother; old woman | nenek | အဘွား
     - ケン さん の おばあさん は 七十二歳[ななじゅうにさい] です。: Ken's grandmother is seventy-two. | Nenek Ken berumur 72 tahun. | ကဲန်ဆန်းရဲ့ အဘွားက ခုနစ်ဆယ့်နှစ်နှစ်ပါ။
@@ -73,7 +73,7 @@ words:
     - 先週[せんしゅう]、 姉[あね] の 子供[こども] が 生[う]まれました。: My older sister's baby was born last week. | Minggu lalu anak kakak saya lahir. | ပြီးခဲ့တဲ့အပတ်က အစ်မရဲ့ ကလေး မွေးပါတယ်။
   男:
     - man; male | laki-laki | ယောက်ျား
-    - この 高校[こうこう] は 男[おとこ] の 先生[せんせい] が 十人[じゅうにん] います。: This high school has ten male teachers. | SMA ini punya sepuluh guru laki-laki. | ဒီအထက်တန်းကျောင်းမှာ ယောက်ျား ဆရာ ဆယ်ယောက် ရှိပါတယ်။
+    - この 高校[こうこう] は 男[おとこ] の 先生[せんせい] が 十人[じゅうにん] います。: This high school has ten male teachers. | SMA ini punya sepuluh guru laki-laki. | ဒီအထက်တန်းကျောင်းမှာ အမျိုးသား ဆရာ ဆယ်ယောက် ရှိပါတယ်။
   お兄さん:
     - someone's older brother | kakak laki-laki (orang lain) | သူများအစ်ကို
     - アニ さん の お兄[にい]さん は 今[いま] どこ に います か。: Where is your older brother now, Ani? | Kakak laki-laki Ani sekarang ada di mana? | အာနီဆန်းရဲ့ အစ်ကိုက အခု ဘယ်မှာ ရှိလဲ။
@@ -130,7 +130,7 @@ grammar:
       right: 安[やす]くて、 おいしい 店[みせ] です。
       why: と joins nouns, not adjectives. | と menghubungkan kata benda, bukan kata sifat. | と က နာမ်တွေကိုပဲ ဆက်ပါတယ်။
     neighbour:
-      〜が、〜: くて adds a similar point; が adds a contrasting one. | くて menambah hal yang sejalan; が menambah yang berlawanan. | くて က သဘောတူရာကို ထပ်ပေါင်းပြီး が က ဆန့်ကျင်တာကို ပြပါတယ်။
+      〜が、〜: くて adds a similar point; が adds a contrasting one. | くて menambah hal yang sejalan; が menambah yang berlawanan. | くて က သဘောချင်း တူတာကို ထပ်ပေါင်းပြီး が က ဆန့်ကျင်တာကို ပြပါတယ်။
     examples:
       - この へや は <広[ひろ]くて>、 明[あか]るい です。: This room is spacious and bright. | Kamar ini luas dan terang. | ဒီအခန်းက ကျယ်ပြီး လင်းပါတယ်။
       - 父[ちち] は <優[やさ]しくて>、 面白[おもしろ]い 人[ひと] です。: My father is gentle and funny. | Ayah saya orangnya lembut dan lucu. | အဖေက သဘောကောင်းပြီး ပျော်တတ်တဲ့ သူပါ။
@@ -229,7 +229,7 @@ grammar:
     neighbour:
       でも: でも starts a new sentence; が joins two into one. | でも memulai kalimat baru; が menyatukan dua kalimat. | でも က ဝါကျအသစ် စတာ၊ が က နှစ်ခုကို ဆက်တာပါ။
     examples:
-      - この 自転車[じてんしゃ] は 古[ふる]い です <が>、 まだ 使[つか]います。: This bicycle is old, but I still use it. | Sepeda ini tua, tetapi masih saya pakai. | ဒီစက်ဘီးက ဟောင်းပေမဲ့ သုံးတုန်းပါပဲ။
+      - この 自転車[じてんしゃ] は 古[ふる]い です <が>、 まだ 使[つか]います。: This bicycle is old, but I will keep using it. | Sepeda ini tua, tetapi masih akan saya pakai. | ဒီစက်ဘီးက ဟောင်းပေမဲ့ ဆက်သုံးဦးမှာပါ။
       - 兄[あに] は います <が>、 姉[あね] は いません。: I have an older brother, but no older sister. | Saya punya kakak laki-laki, tetapi tidak punya kakak perempuan. | အစ်ကို ရှိပေမဲ့ အစ်မ မရှိပါဘူး။
       - 新聞[しんぶん] を 読[よ]みました <が>、 分[わ]かりませんでした。: I read the newspaper, but I didn't understand it. | Saya membaca koran, tetapi tidak mengerti. | သတင်းစာ ဖတ်ပေမဲ့ နားမလည်ခဲ့ပါဘူး။
     exercises:
@@ -265,7 +265,7 @@ grammar:
       - その カメラ は <父[ちち] の> です。: That camera is my father's. | Kamera itu punya ayah saya. | အဲဒီကင်မရာက အဖေ့ဟာပါ။
     exercises:
       - choose:
-          その 黒[くろ]い <の> を ください。: That black one, please. | Minta yang hitam itu. | အဲဒီ အနက်ရောင်ဟာကို ပေးပါ။
+          その 黒[くろ]い <の> を ください。: That black one, please. | Minta yang hitam itu. | အဲဒီ အနက်ရောင်တစ်ခုကို ပေးပါ။
         wrong:
           な: な cannot stand for a noun. | な tidak bisa menggantikan kata benda. | な က နာမ်အစား မဝင်ပါဘူး။
           が: が marks a subject and cannot mean “one”. | が menandai subjek dan tidak berarti “yang”. | が က ကတ္တားပြပါ၊ “ဟာ” မဟုတ်ပါဘူး။
@@ -316,9 +316,9 @@ grammar:
         why: The word for father has a long とう. | Kata untuk ayah memakai とう panjang. | အဖေ ဆိုတဲ့ စကားလုံးမှာ とう ကို ရှည်ရှည် ဆိုရပါတယ်။
 passages:
   min-family:
-    title: My family, by Min | Keluarga saya, oleh Min | ကျွန်တော့် မိသားစု (မင်း)
+    title: My family, by Min | Keluarga saya, oleh Min | ကျွန်တော့် မိသားစု (ကိုမင်း)
     lines:
-      - ¶ わたし は マンダレー で 生[う]まれました。 家族[かぞく] は 父[ちち] と 母[はは] と 姉[あね] と 弟[おとうと] です。: I was born in Mandalay. My family is my father, mother, older sister and younger brother. | Saya lahir di Mandalay. Keluarga saya ayah, ibu, kakak perempuan, dan adik laki-laki. | ကျွန်တော် မန္တလေးမှာ မွေးပါတယ်။ မိသားစုက အဖေ၊ အမေ၊ အစ်မနဲ့ ညီပါ။
+      - ¶ わたし は マンダレー で 生[う]まれました。 家族[かぞく] は 父[ちち] と 母[はは] と 姉[あね] と 弟[おとうと] です。: I was born in Mandalay. My family is my father, mother, older sister and younger brother. | Saya lahir di Mandalay. Keluarga saya terdiri atas ayah, ibu, kakak perempuan, dan adik laki-laki. | ကျွန်တော် မန္တလေးမှာ မွေးပါတယ်။ မိသားစုက အဖေ၊ အမေ၊ အစ်မနဲ့ ညီပါ။
       - 父[ちち] は 高校[こうこう] の 先生[せんせい] で、 静[しず]か な 人[ひと] です。: My father is a high school teacher and a quiet man. | Ayah saya guru SMA dan orangnya pendiam. | အဖေက အထက်တန်းကျောင်း ဆရာဖြစ်ပြီး အေးဆေးတဲ့ သူပါ။
       - 母[はは] の 食堂[しょくどう] は 小[ちい]さい です が、 いつも にぎやか です。: My mother's diner is small, but it is always lively. | Rumah makan ibu saya kecil, tetapi selalu ramai. | အမေ့ ထမင်းဆိုင်က သေးပေမဲ့ အမြဲ စည်ကားပါတယ်။
       - 姉[あね] は ヤンゴン の 会社員[かいしゃいん] で、 子供[こども] が 二人[ふたり] います。: My sister works for a company in Yangon and has two children. | Kakak saya karyawan di Yangon dan punya dua anak. | အစ်မက ရန်ကုန်က ကုမ္ပဏီဝန်ထမ်းဖြစ်ပြီး ကလေး နှစ်ယောက် ရှိပါတယ်။
@@ -342,9 +342,9 @@ passages:
     lines:
       - ¶ ミン さん、 今日[きょう] 四時[よじ] に 姉[あね] が えき に 着[つ]きます。: Min, my older sister arrives at the station at four today. | Min, hari ini kakak perempuan saya tiba di stasiun pukul empat. | မင်းဆန်း၊ ဒီနေ့ လေးနာရီမှာ ကျွန်မ အစ်မ ဘူတာကို ရောက်ပါမယ်။
       - わたし も 行[い]きたい です が、 五時[ごじ] まで 仕事[しごと] です。 姉[あね] を おねがいします。: I want to go too, but I work until five. Please look after her. | Saya juga ingin pergi, tetapi bekerja sampai pukul lima. Titip kakak saya, ya. | ကျွန်မလည်း သွားချင်ပေမဲ့ ငါးနာရီအထိ အလုပ် ရှိပါတယ်။ အစ်မကို ကြိုပေးပါ။
-      - ¶ わたし は 背[せ] が 高[たか]くて、 髪[かみ] が 長[なが]い です ね。: I am tall with long hair, as you know. | Saya tinggi dan berambut panjang, kan. | ကျွန်မက အရပ်ရှည်ပြီး ဆံပင် ရှည်တယ်နော်။
+      - ¶ わたし は 背[せ] が 高[たか]くて、 髪[かみ] が 長[なが]い です よね。: I am tall with long hair, as you know. | Saya tinggi dan berambut panjang, kan. | ကျွန်မက အရပ်ရှည်ပြီး ဆံပင် ရှည်တယ်နော်။
       - でも、 姉[あね] は 背[せ] が 低[ひく]くて、 髪[かみ] が 短[みじか]い です。: But my sister is short, with short hair. | Tetapi kakak saya pendek dan berambut pendek. | ဒါပေမဲ့ အစ်မက အရပ်ပုပြီး ဆံပင် တိုပါတယ်။
-      - かばん は 二[ふた]つ です。 あかい の は とても 重[おも]い です から、 タクシー で うち へ どうぞ。: She has two bags. The red one is very heavy, so please take a taxi to my place. | Tasnya dua. Yang merah sangat berat, jadi silakan naik taksi ke rumah saya. | အိတ်က နှစ်လုံးပါ။ အနီဟာက အရမ်း လေးလို့ အိမ်ကို တက္ကစီနဲ့ လာပါ။
+      - かばん は 二[ふた]つ です。 あかい の は とても 重[おも]い です から、 タクシー で うち へ どうぞ。: She has two bags. The red one is very heavy, so please take a taxi to my place. | Tasnya dua. Yang merah sangat berat, jadi silakan naik taksi ke rumah saya. | အိတ်က နှစ်လုံးပါ။ အနီရောင်အိတ်က အရမ်း လေးလို့ အိမ်ကို တက္ကစီနဲ့ လာပါ။
       - ¶ エマ: Emma | Emma | အမ်မာ
     questions:
       - ask: Who should Min look for? | Orang seperti apa yang harus dicari Min? | မင်းဆန်း ဘယ်လိုလူကို ရှာရမလဲ။

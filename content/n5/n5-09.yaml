@@ -30,10 +30,10 @@ words:
     - town | kota | မြို့
     - バンドン は にぎやか な 町[まち] です。: Bandung is a lively town. | Bandung kota yang ramai. | ဘန်ဒေါင်းက စည်ကားတဲ့ မြို့ပါ။
   東:
-    - east | timur | အရှေ့
+    - east | timur | အရှေ့အရပ်
     - 東[ひがし] の へや は 朝[あさ]、 明[あか]るい です。: The east room is bright in the morning. | Kamar sebelah timur terang pada pagi hari. | အရှေ့ဘက် အခန်းက မနက်ပိုင်း လင်းပါတယ်။
   西:
-    - west | barat | အနောက်
+    - west | barat | အနောက်အရပ်
     - 大阪[おおさか] は 静岡[しずおか] の 西[にし] に あります。: Osaka is west of Shizuoka. | Osaka ada di sebelah barat Shizuoka. | အိုဆာကာက ရှီဇူအိုကာရဲ့ အနောက်ဘက်မှာ ရှိပါတယ်။
   南:
     - south | selatan | တောင်ဘက်
@@ -96,7 +96,7 @@ words:
     - bus stop | halte bus | ဘတ်စ်ကားမှတ်တိုင်
     - バス停[てい] で 三十分[さんじゅっぷん] 待[ま]ちました。: I waited thirty minutes at the bus stop. | Saya menunggu tiga puluh menit di halte bus. | ဘတ်စ်ကားမှတ်တိုင်မှာ မိနစ်သုံးဆယ် စောင့်ခဲ့ပါတယ်။
   どちら:
-    - which way; which of two | sebelah mana; mana dari dua | ဘယ်ဘက်; နှစ်ခုထဲက ဘယ်ဟာ
+    - which way; which of two | sebelah mana; mana dari dua | ဘယ်ဘက်လဲ (အမေး); နှစ်ခုထဲက ဘယ်ဟာ
     - 北[きた] は どちら です か。: Which way is north? | Utara di sebelah mana? | မြောက်ဘက်က ဘယ်ဘက်မှာလဲ။
   向こう:
     - the other side | seberang | ဟိုဘက်
@@ -264,7 +264,7 @@ grammar:
     slip: verb-group
     examples:
       - 明日[あした]、 郵便局[ゆうびんきょく] に <行[い]く>。: I'm going to the post office tomorrow. | Besok aku ke kantor pos. | မနက်ဖြန် စာတိုက် သွားမယ်။
-      - 病院[びょういん] の 前[まえ] で <降[お]りる>。: Get off in front of the hospital. | Turun di depan rumah sakit. | ဆေးရုံရှေ့မှာ ဆင်းမယ်။
+      - 病院[びょういん] の 前[まえ] で <降[お]りる>。: I'm getting off in front of the hospital. | Aku turun di depan rumah sakit. | ဆေးရုံရှေ့မှာ ဆင်းမယ်။
       - あ、 バス が <来[く]る> よ。: Oh, the bus is coming. | Oh, busnya datang. | ဟော၊ ဘတ်စ်ကား လာပြီ။
     exercises:
       - choose:
@@ -388,10 +388,10 @@ dialogues:
           - 六時[ろくじ]
         evidence: 6
   famous-ramen:
-    title: The famous ramen shop | Kedai ramen terkenal | နာမည်ကြီး ရာမင်ဆိုင်
+    title: The famous ramen shop | Kedai ramen terkenal | နာမည်ကြီး ရာမင်းဆိုင်
     scene: street
     lines:
-      - (ani) ケン さん、 有名[ゆうめい] な ラーメン の 店[みせ] は この 近[ちか]く です か。: Ken, is the famous ramen shop near here? | Ken, kedai ramen terkenal itu di dekat sini? | ကဲန်ဆန်း၊ နာမည်ကြီး ရာမင်ဆိုင်က ဒီအနားမှာလား။
+      - (ani) ケン さん、 有名[ゆうめい] な ラーメン の 店[みせ] は この 近[ちか]く です か。: Ken, is the famous ramen shop near here? | Ken, kedai ramen terkenal itu di dekat sini? | ကဲန်ဆန်း၊ နာမည်ကြီး ရာမင်းဆိုင်က ဒီအနားမှာလား။
       - (ken) はい。 橋[はし] の 向[む]こう です。: Yes. It's across the bridge. | Ya. Di seberang jembatan. | ဟုတ်ကဲ့။ တံတား ဟိုဘက်မှာပါ။
       - (ani) 橋[はし] は 二[ふた]つ あります よ。 右[みぎ] です か、 左[ひだり] です か。: There are two bridges. Right or left? | Jembatannya ada dua. Kanan atau kiri? | တံတား နှစ်ခု ရှိတယ်လေ။ ညာလား၊ ဘယ်လား။
       - (ken) 左[ひだり] の あかい 橋[はし] を 渡[わた]ります。 ほら、 あの 角[かど] の 店[みせ] です。: We cross the red one on the left. Look, it's that shop on the corner. | Kita lewat jembatan merah di kiri. Lihat, kedai di pojok itu. | ဘယ်ဘက်က တံတားနီကို ဖြတ်မယ်။ ဟော၊ ဟိုထောင့်က ဆိုင်ပါ။

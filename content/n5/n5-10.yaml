@@ -9,7 +9,7 @@ words:
     - hand | tangan | လက်
     - 水[みず] で 手[て] を 洗[あら]いました。: I washed my hands with water. | Saya mencuci tangan dengan air. | ရေနဲ့ လက်ဆေးခဲ့ပါတယ်။
   大切:
-    - precious; important | berharga; penting | တန်ဖိုးထားရတဲ့
+    - precious; important | berharga; penting | တန်ဖိုးထားရတဲ့; အရေးကြီးတဲ့
     - これ は 大切[たいせつ] な 家族[かぞく] の 写真[しゃしん] です。: This is a precious family photo. | Ini foto keluarga yang berharga. | ဒါက တန်ဖိုးထားရတဲ့ မိသားစုဓာတ်ပုံပါ။
   まず:
     - first of all | pertama-tama | အရင်ဆုံး
@@ -55,7 +55,7 @@ words:
     - この 機械[きかい] で おにぎり を 作[つく]ります。: This machine makes the rice balls. | Onigiri dibuat dengan mesin ini. | ဒီစက်နဲ့ ထမင်းဆုပ် လုပ်ပါတယ်။
   簡単:
     - simple | sederhana; gampang | ရိုးရှင်းလွယ်ကူတဲ့
-    - 朝[あさ] は 簡単[かんたん] な 料理[りょうり] を 作[つく]ります。: In the morning I cook something simple. | Pagi hari saya memasak yang sederhana. | မနက်မှာ လွယ်တဲ့ဟင်း ချက်ပါတယ်။
+    - 朝[あさ] は 簡単[かんたん] な 料理[りょうり] を 作[つく]ります。: In the morning I cook something simple. | Pagi hari saya membuat masakan sederhana. | မနက်မှာ လွယ်တဲ့ဟင်း ချက်ပါတယ်။
   もう少し:
     - a little more | sedikit lagi | နောက်ထပ် နည်းနည်း
     - ご飯[はん] を もう少[すこ]し ください。: A little more rice, please. | Minta nasi sedikit lagi. | ထမင်း နည်းနည်း ထပ်ပေးပါ။
@@ -316,7 +316,7 @@ passages:
       - ¶ まず、 荷物[にもつ] を 事務所[じむしょ] に 置[お]いて ください。: First, leave your things in the office. | Pertama, taruh barang di ruang kantor. | အရင်ဆုံး ပစ္စည်းတွေကို ရုံးခန်းမှာ ထားပါ။
       - 次[つぎ] に、 箱[はこ] から 新[あたら]しい 帽子[ぼうし] と マスク を 取[と]って ください。: Next, take a new cap and mask from the box. | Lalu ambil topi dan masker baru dari kotak. | ပြီးရင် ဘူးထဲက ဦးထုပ်နဲ့ နှာခေါင်းစည်း အသစ် ယူပါ။
       - 手[て] を よく 洗[あら]って から、 中[なか] に 入[はい]ります。: Go in only after washing your hands well. | Masuklah setelah mencuci tangan dengan baik. | လက်သေချာဆေးပြီးမှ အထဲဝင်ပါ။
-      - 時計[とけい] と スマホ は だめ です。 スマホ は 昼休[ひるやす]み に 食堂[しょくどう] で 使[つか]って も いい です。: No watches or phones. You may use phones in the canteen at lunch. | Jam dan ponsel dilarang. Ponsel boleh dipakai di kantin saat istirahat siang. | နာရီနဲ့ ဖုန်း မရပါဘူး။ ဖုန်းကို နေ့လယ်နားချိန် ထမင်းစားဆောင်မှာ သုံးနိုင်ပါတယ်။
+      - 時計[とけい] と スマホ は だめ です。 スマホ は 昼休[ひるやす]み に 食堂[しょくどう] で 使[つか]って も いい です。: No watches or phones. You may use phones in the canteen at lunch. | Jam tangan dan ponsel dilarang. Ponsel boleh dipakai di kantin saat istirahat siang. | နာရီနဲ့ ဖုန်း မရပါဘူး။ ဖုန်းကို နေ့လယ်နားချိန် ထမင်းစားဆောင်မှာ သုံးနိုင်ပါတယ်။
     questions:
       - ask: What do you do first? | Apa yang dilakukan pertama? | အရင်ဆုံး ဘာလုပ်ရမလဲ။
         right: 荷物[にもつ] を 置[お]きます。
@@ -360,7 +360,7 @@ dialogues:
       - (woman) まだ だめ です。 ドア を 閉[し]めて から、 白[しろ]い ボタン です。: Not yet. Shut the door, and then the white button. | Belum. Tutup pintunya, baru tombol putih. | မရသေးဘူး။ တံခါးပိတ်ပြီးမှ ခလုတ်အဖြူပါ။
       - (min) これ です ね。 あれっ、 暗[くら]い です！: This one, right? Oh, it's dark! | Ini, ya. Lho, gelap! | ဒါနော်။ ဟယ်၊ မှောင်သွားပြီ။
       - (woman) それ は へや の 電気[でんき] です。 つけて ください。: That's the room light. Turn it on, please. | Itu lampu ruangan. Tolong nyalakan. | အဲဒါ အခန်းမီးပါ။ ပြန်ဖွင့်ပါ။
-      - (min) すみません。 同[おな]じ 白[しろ]い ボタン でした から。: Sorry. It was a white button just the same. | Maaf. Soalnya sama-sama tombol putih. | တောင်းပန်ပါတယ်။ ခလုတ်အဖြူချင်း တူနေလို့ပါ။
+      - (min) すみません。 同[おな]じ 白[しろ]い ボタン でした から。: Sorry. It was a white button too. | Maaf. Soalnya sama-sama tombol putih. | တောင်းပန်ပါတယ်။ ခလုတ်အဖြူချင်း တူနေလို့ပါ။
     questions:
       - ask: What comes just before pressing the button? | Apa yang dilakukan tepat sebelum menekan tombol? | ခလုတ်မနှိပ်ခင်လေးမှာ ဘာလုပ်ရမလဲ။
         right: ドア を 閉[し]めます。
@@ -379,13 +379,13 @@ dialogues:
     scene: home
     lines:
       - (min) 小野[おの] さん、 大変[たいへん] です ね。 手伝[てつだ]いましょう か。: Mrs Ono, that looks hard. Shall I help? | Bu Ono, repot, ya. Mau saya bantu? | အိုနိုဆန်း၊ ပင်ပန်းနေပြီ။ ကူပေးရမလား။
-      - (ono) ありがとう。 この 箱[はこ] を 台所[だいどころ] に 運[はこ]んで ください。: Thank you. Carry this box to the kitchen, please. | Terima kasih. Tolong bawa kotak ini ke dapur. | ကျေးဇူးပါ။ ဒီဘူးကို မီးဖိုချောင် သယ်ပေးပါ။
+      - (ono) ありがとう。 この 箱[はこ] を 台所[だいどころ] に 運[はこ]んで ください。: Thank you. Carry this box to the kitchen, please. | Terima kasih. Tolong bawa kotak ini ke dapur. | ကျေးဇူးပါ။ ဒီပုံးကို မီးဖိုချောင်ထဲ သယ်ပေးပါ။
       - (min) 重[おも]い です ね。 中[なか] は 何[なん] です か。: It's heavy. What's inside? | Berat, ya. Apa isinya? | လေးတယ်နော်။ အထဲမှာ ဘာလဲ။
       - (ono) 野菜[やさい] が 少[すこ]し だけ です よ。 朝[あさ] は 軽[かる]かった です が……。: Just a few vegetables. It was light this morning… | Cuma sedikit sayur. Tadi pagi ringan… | အသီးအရွက် နည်းနည်းပဲ။ မနက်က ပေါ့ပါတယ်…
       - (min) 開[あ]けて も いい です か。: May I open it? | Boleh saya buka? | ဖွင့်လို့ ရမလား။
       - (ono) どうぞ。 あら、 モチ！ ここ に いました か。: Go ahead. Oh, Mochi! So this is where you were. | Silakan. Lho, Mochi! Di sini rupanya. | ဖွင့်ပါ။ အို၊ မိုချီ။ ဒီမှာကိုး။
     questions:
-      - ask: Where is the box going? | Kotak itu dibawa ke mana? | ဘူးကို ဘယ်သယ်မလဲ။
+      - ask: Where is the box going? | Kotak itu dibawa ke mana? | ပုံးကို ဘယ်ကို သယ်မလဲ။
         right: 台所[だいどころ]
         wrong:
           - 事務所[じむしょ]
