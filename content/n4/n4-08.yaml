@@ -13,7 +13,7 @@ words:
     - 寮[りょう] の 規則[きそく] で、 十時[じゅうじ] までに 帰[かえ]ります。: Under the dormitory rules, I'm back by ten. | Sesuai peraturan asrama, saya pulang sebelum pukul sepuluh. | အဆောင်စည်းကမ်းအရ ဆယ်နာရီအမီ ပြန်ပါတယ်။
   絶対:
     - absolutely | mutlak; pokoknya | လုံးဝ (ဧကန်)
-    - お酒[さけ] を 飲[の]んだら、 絶対[ぜったい] に 運転[うんてん]しません。: If I've been drinking, I absolutely never drive. | Kalau sudah minum, saya mutlak tidak mengemudi. | အရက်သောက်ထားရင် လုံးဝ ကားမမောင်းပါဘူး။
+    - お酒[さけ] を 飲[の]んだら、 絶対[ぜったい] に 運転[うんてん]しません。: If I've been drinking, I absolutely never drive. | Kalau sudah minum alkohol, saya sama sekali tidak akan mengemudi. | အရက်သောက်ထားရင် လုံးဝ ကားမမောင်းပါဘူး။
   禁止:
     - prohibition | larangan | တားမြစ်ခြင်း
     - この 公園[こうえん] では 野球[やきゅう] は 禁止[きんし] です。: Baseball is banned in this park. | Bisbol dilarang di taman ini. | ဒီပန်းခြံမှာ ဘေ့စ်ဘော ကစားတာ တားမြစ်ထားပါတယ်။
@@ -22,7 +22,7 @@ words:
     - 彼[かれ] は 必[かなら]ず 約束[やくそく] を 守[まも]ります。: He always keeps his promises. | Dia selalu menepati janji. | သူက ကတိ အမြဲ တည်ပါတယ်။
   場合:
     - case; situation | kasus; keadaan | အခြေအနေ၊ အခါ
-    - 雨[あめ] の 場合[ばあい]、 試合[しあい] は ありません。: In case of rain, there is no match. | Apabila hujan, tidak ada pertandingan. | မိုးရွာတဲ့ အခြေအနေဆို ပွဲ မရှိပါဘူး။
+    - 雨[あめ] の 場合[ばあい]、 試合[しあい] は ありません。: In case of rain, there is no match. | Apabila hujan, tidak ada pertandingan. | မိုးရွာခဲ့ရင် ပွဲ မရှိပါဘူး။
   手袋:
     - gloves | sarung tangan | လက်အိတ်
     - 手[て] が 冷[つめ]たい ので、 手袋[てぶくろ] を します。: My hands are cold, so I put on gloves. | Tangan saya dingin, jadi saya pakai sarung tangan. | လက်အေးလို့ လက်အိတ် စွပ်ပါတယ်။
@@ -40,7 +40,7 @@ words:
     - 機械[きかい] の 使[つか]い方[かた] を 説明[せつめい]します。: I'll explain how to use the machine. | Saya jelaskan cara memakai mesin. | စက်သုံးနည်းကို ရှင်းပြပါမယ်။
   厳しい:
     - strict | tegas; ketat | တင်းကျပ်တဲ့
-    - 石川[いしかわ] さん は 遅刻[ちこく] に 厳[きび]しい です。: Mr Ishikawa is strict about lateness. | Pak Ishikawa tegas soal keterlambatan. | အီရှိကာဝါဆန်းက နောက်ကျတာကို တင်းကျပ်ပါတယ်။
+    - 石川[いしかわ] さん は 遅刻[ちこく] に 厳[きび]しい です。: Mr Ishikawa is strict about lateness. | Pak Ishikawa tegas soal keterlambatan. | အီရှိကာဝါဆန်းက နောက်ကျတာနဲ့ ပတ်သက်ရင် စည်းကမ်းတင်းကျပ်ပါတယ်။
   ヘルメット:
     - helmet | helm | ဟဲလ်မက်ဦးထုပ်
     - バイク に 乗[の]る 時[とき] は ヘルメット を かぶります。: I wear a helmet on a motorbike. | Saya memakai helm saat naik motor. | ဆိုင်ကယ်စီးရင် ဟဲလ်မက် ဆောင်းပါတယ်။
@@ -58,7 +58,7 @@ words:
     - 兄[あに] は 力[ちから] が 強[つよ]くて、 冷蔵庫[れいぞうこ] も 運[はこ]べます。: My brother is so strong he can carry a fridge. | Tenaga Kakak kuat, kulkas pun terangkat. | အစ်ကိုက အားကြီးလို့ ရေခဲသေတ္တာတောင် သယ်နိုင်ပါတယ်။
   ちゃんと:
     - properly | dengan benar | သေသေချာချာ
-    - 朝[あさ]ご飯[はん] を ちゃんと 食[た]べて います か。: Are you eating breakfast properly? | Apakah Anda sarapan dengan benar? | မနက်စာ သေသေချာချာ စားရဲ့လား။
+    - 朝[あさ]ご飯[はん] を ちゃんと 食[た]べて います か。: Are you eating breakfast properly? | Apakah Anda sarapan dengan baik? | မနက်စာ သေသေချာချာ စားရဲ့လား။
   作業:
     - task; manual work | pengerjaan | လုပ်ငန်းဆောင်တာ
     - べんとう を 箱[はこ] に 入[い]れる 作業[さぎょう] は 簡単[かんたん] です。: Packing the lunches into boxes is an easy task. | Pekerjaan memasukkan bekal ke kardus itu mudah. | ထမင်းဘူး ပုံးထဲထည့်တဲ့ အလုပ်က လွယ်ပါတယ်။
@@ -279,7 +279,7 @@ grammar:
       - choose:
           赤[あか]い 信号[しんごう] は 止[と]まれ <という> 意味[いみ] です。: A red light means stop. | Lampu merah artinya berhenti. | မီးနီက ရပ်ပါ ဆိုတဲ့ အဓိပ္ပာယ်ပါ။
         wrong:
-          と: と alone needs a verb after it. | と saja perlu kata kerja. | と သက်သက်ဆို ကြိယာ လိုပါတယ်။
+          と: Before a noun you need という. | Sebelum kata benda perlu という. | နာမ်ရှေ့မှာ という လိုပါတယ်။
           ので: ので gives a reason. | ので memberi alasan. | ので က အကြောင်းပြတာပါ။
       - choose:
           「無料[むりょう]」 は お金[かね] が 要[い]らない という <意味[いみ]> です。: “Muryō” means that no money is needed. | “Muryō” artinya tidak perlu uang. | “Muryō” က ပိုက်ဆံမလိုဘူး ဆိုတဲ့ အဓိပ္ပာယ်ပါ။
@@ -318,7 +318,7 @@ grammar:
           なくして: Use a plain form. | Pakai bentuk biasa. | ရိုးရိုးပုံစံ သုံးပါ။
           なくしたら: 場合[ばあい] already means “if”. | 場合[ばあい] sudah berarti “apabila”. | 場合[ばあい] မှာ “ရင်” ပါပြီးသားပါ။
       - order:
-          <熱[ねつ] が / ある / 場合[ばあい] / は>、 休[やす]んで ください。: If you have a fever, stay home. | Apabila demam, beristirahatlah. | ဖျားခဲ့ရင် နားပါ။
+          <熱[ねつ] が / ある / 場合[ばあい] / は>、 休[やす]んで ください。: If you have a fever, take time off. | Apabila demam, beristirahatlah. | ဖျားခဲ့ရင် နားပါ။
       - spot:
           必要[ひつよう] <な> 場合[ばあい] は、 手袋[てぶくろ] を 貸[か]します。: If necessary, we will lend you gloves. | Apabila perlu, kami pinjamkan sarung tangan. | လိုအပ်ခဲ့ရင် လက်အိတ် ငှားပေးပါမယ်။
         error: だ

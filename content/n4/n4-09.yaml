@@ -13,7 +13,7 @@ words:
     - もう少[すこ]し 大[おお]きい サイズ は あります か。: Do you have a slightly bigger size? | Ada ukuran yang sedikit lebih besar? | နည်းနည်း ပိုကြီးတဲ့ ဆိုဒ် ရှိလား။
   両方:
     - both | keduanya | နှစ်ခုစလုံး
-    - どちら も 好[す]き な ので、 両方[りょうほう] 買[か]います。: I like each of them, so I'll buy both. | Saya suka dua-duanya, jadi saya beli keduanya. | ဘယ်ဟာမဆို ကြိုက်လို့ နှစ်ခုစလုံး ဝယ်ပါမယ်။
+    - どちら も 好[す]き な ので、 両方[りょうほう] 買[か]います。: I like each of them, so I'll buy both. | Saya suka dua-duanya, jadi saya beli keduanya. | နှစ်ခုလုံး ကြိုက်လို့ နှစ်ခုစလုံး ဝယ်ပါမယ်။
   売り場:
     - sales section | bagian penjualan | အရောင်းဌာန
     - 靴[くつ] の 売[う]り場[ば] は 二階[にかい] です。: The shoe section is on the second floor. | Bagian sepatu ada di lantai dua. | ဖိနပ်ဌာနက ဒုတိယထပ်မှာပါ။
@@ -25,7 +25,7 @@ words:
     - あの 店[みせ] には 外国[がいこく] の 品物[しなもの] が 並[なら]んで います。: That shop is lined with foreign goods. | Di toko itu berjajar barang luar negeri. | ဟိုဆိုင်မှာ နိုင်ငံခြားကုန်တွေ စီထားပါတယ်။
   派手:
     - flashy | mencolok | တောက်ပြောင်တဲ့
-    - ピンク の 上着[うわぎ] は 仕事[しごと] には 派手[はで] です。: A pink jacket is flashy for work. | Jaket merah muda terlalu mencolok untuk kerja. | ပန်းရောင်အပေါ်အင်္ကျီက အလုပ်အတွက် တောက်လွန်းပါတယ်။
+    - ピンク の 上着[うわぎ] は 仕事[しごと] には 派手[はで] です。: A pink jacket is too flashy for work. | Jaket merah muda terlalu mencolok untuk kerja. | ပန်းရောင်အပေါ်အင်္ကျီက အလုပ်အတွက် တောက်လွန်းပါတယ်။
   別:
     - another; separate | lain; terpisah | တခြား; သီးခြား
     - 休[やす]み だった ので、 別[べつ] の 店[みせ] へ 行[い]きました。: It was closed, so I went to another shop. | Karena tutup, saya ke toko lain. | ပိတ်ထားလို့ တခြားဆိုင် သွားခဲ့ပါတယ်။
@@ -103,7 +103,7 @@ words:
     - 彼女[かのじょ] は いつも おしゃれ な 服[ふく] を 着[き]て います。: She always wears stylish clothes. | Dia selalu berbaju modis. | သူက အမြဲ ဖက်ရှင်ကျကျ ဝတ်ပါတယ်။
   〜倍:
     - times (as much) | kali lipat | ဆ
-    - 東京[とうきょう] の 家賃[やちん] は ここ の 二倍[にばい] です。: Rent in Tokyo is twice what it is here. | Sewa di Tokyo dua kali lipat di sini. | တိုကျို အခန်းခက ဒီကထက် နှစ်ဆပါ။
+    - 東京[とうきょう] の 家賃[やちん] は ここ の 二倍[にばい] です。: Rent in Tokyo is twice what it is here. | Sewa di Tokyo dua kali lipat sewa di sini. | တိုကျို အခန်းခက ဒီက အခန်းခရဲ့ နှစ်ဆပါ။
 kanji:
   洋:
     - ocean; Western | samudra; Barat | သမုဒ္ဒရာ
@@ -217,7 +217,7 @@ grammar:
           終[お]わる と: No request can follow と. | Permintaan tidak mengikuti と. | と နောက်မှာ တောင်းဆိုချက် မလိုက်ပါဘူး။
           終[お]わって も: This is “even if”. | Ini “meskipun”. | ဒါက “ရင်တောင်” ပါ။
       - choose:
-          京都[きょうと] へ <行[い]く なら>、 行[い]く 前[まえ] に ホテル を 予約[よやく]して ください。: If you're going to Kyoto, book a hotel before you go. | Kalau mau ke Kyoto, pesan hotel sebelum berangkat. | ကျိုတို သွားမယ်ဆိုရင် မသွားခင် ဟိုတယ် မှာပါ။
+          京都[きょうと] へ <行[い]く なら>、 行[い]く 前[まえ] に ホテル を 予約[よやく]して ください。: If you're going to Kyoto, book a hotel before you go. | Kalau mau ke Kyoto, pesan hotel sebelum berangkat. | ကျိုတို သွားမယ်ဆိုရင် မသွားခင် ဟိုတယ် ကြိုတင်စာရင်းသွင်းပါ။
         wrong:
           行[い]ったら: That is after you get there. | Itu setelah tiba. | အဲဒါက ရောက်ပြီးမှပါ။
           行[い]く と: No request can follow と. | Permintaan tidak mengikuti と. | と နောက်မှာ တောင်းဆိုချက် မလိုက်ပါဘူး။
@@ -255,7 +255,7 @@ grammar:
       - order:
           この 店[みせ] は <デパート / ほど / 広[ひろ]くない / です>。: This shop isn't as big as the department store. | Toko ini tidak seluas toserba. | ဒီဆိုင်က ကုန်တိုက်လောက် မကျယ်ပါဘူး။
       - spot:
-          白[しろ] は 黒[くろ] ほど <売[う]れません>。: White doesn't sell as well as black. | Putih tidak selaku hitam. | အဖြူက အနက်လောက် မရောင်းရပါဘူး။
+          白[しろ] は 黒[くろ] ほど <売[う]れません>。: White doesn't sell as well as black. | Putih tidak selaris hitam. | အဖြူက အနက်လောက် မရောင်းရပါဘူး။
         error: 売[う]れます
         why: “Not as” needs the negative. | “Tidak se-” perlu bentuk negatif. | “လောက် မ…” မှာ အငြင်း လိုပါတယ်။
   as-many-as-mo:
@@ -279,7 +279,7 @@ grammar:
           だけ: This is “only four”. | Ini “hanya empat”. | ဒါက “လေးခုပဲ” ပါ။
           しか: しか needs a negative. | しか perlu bentuk negatif. | しか က အငြင်း လိုပါတယ်။
       - choose:
-          値段[ねだん] が 三倍[さんばい] <も> 違[ちが]います。: The prices differ by as much as three times. | Harganya berbeda sampai tiga kali lipat. | ဈေးက သုံးဆတောင် ကွာပါတယ်။
+          値段[ねだん] が 三倍[さんばい] <も> 違[ちが]います。: One price is as much as three times the other. | Harganya berbeda sampai tiga kali lipat. | ဈေးက သုံးဆတောင် ကွာပါတယ်။
         wrong:
           ごろ: ごろ is for times of day. | ごろ untuk waktu. | ごろ က အချိန်အတွက်ပါ။
           しか: しか needs a negative. | しか perlu bentuk negatif. | しか က အငြင်း လိုပါတယ်။
@@ -310,7 +310,7 @@ grammar:
           だけ: This is “only a film”. | Ini “hanya film”. | ဒါက “ရုပ်ရှင်ပဲ” ပါ။
           ほど: ほど compares. | ほど membandingkan. | ほど က နှိုင်းယှဉ်တာပါ။
       - choose:
-          暇[ひま] なら、 散歩[さんぽ] <でも> したら どう？: If you're bored, why not go for a walk or something? | Kalau senggang, jalan-jalan atau apalah. | အားရင် လမ်းလျှောက်တာဖြစ်ဖြစ် လုပ်ပါလား။
+          暇[ひま] なら、 散歩[さんぽ] <でも> したら どう？: If you're free, why not go for a walk or something? | Kalau senggang, jalan-jalan atau apalah. | အားရင် လမ်းလျှောက်တာဖြစ်ဖြစ် လုပ်ပါလား။
         wrong:
           しか: しか needs a negative. | しか perlu bentuk negatif. | しか က အငြင်း လိုပါတယ်။
           より: より compares. | より membandingkan. | より က နှိုင်းယှဉ်တာပါ။
@@ -329,7 +329,7 @@ grammar:
       right: 私[わたし] は 何[なん] でも 食[た]べます。
       why: 何[なに] も needs a negative. | 何[なに] も perlu bentuk negatif. | 何[なに] も က အငြင်း လိုပါတယ်။
     neighbour:
-      何[なに] も 〜ない: That means nothing at all. | Itu berarti tidak apa pun. | အဲဒါက “ဘာမှ မ…” ပါ။
+      何[なに] も 〜ない: That means “nothing at all”. | Itu berarti “tidak … apa pun”. | အဲဒါက “ဘာမှ မ…” ပါ။
     examples:
       - この 店[みせ] には <何[なん] でも> あります。: This shop has everything. | Di toko ini ada apa saja. | ဒီဆိုင်မှာ ဘာမဆို ရှိပါတယ်။
       - <いつ でも> 遊[あそ]び に 来[き]て ください。: Come and visit any time. | Datanglah main kapan saja. | ဘယ်အချိန်မဆို လာလည်ပါ။
@@ -355,8 +355,8 @@ passages:
   exchanges:
     title: About exchanges | Tentang penukaran | ပစ္စည်းလဲခြင်း အကြောင်း
     lines:
-      - ¶ サイズ が 合[あ]わなければ、 買[か]った 日[ひ] から 二週間[にしゅうかん]、 いつ でも 別[べつ] の 品物[しなもの] と 取[と]り替[か]えられます。: If the size is wrong, you can exchange it any time within two weeks. | Jika ukuran tidak pas, bisa ditukar kapan saja dalam dua minggu. | ဆိုဒ်မကိုက်ရင် နှစ်ပတ်အတွင်း အချိန်မရွေး လဲနိုင်ပါတယ်။
-      - 品物[しなもの] と レシート の 両方[りょうほう] を、 売[う]り場[ば] ではなく、 入[い]り口[ぐち] の レジ へ 持[も]ってきて ください。: Bring both item and receipt to the checkout at the entrance, not the sales floor. | Bawa barang dan struk ke kasir di pintu masuk, bukan ke bagian penjualan. | ပစ္စည်းနဲ့ ပြေစာကို အရောင်းဌာန မဟုတ်ဘဲ အဝင်ဝကောင်တာကို ယူလာပါ။
+      - ¶ サイズ が 合[あ]わなければ、 買[か]った 日[ひ] から 二週間[にしゅうかん] は、 いつ でも 別[べつ] の 品物[しなもの] と 取[と]り替[か]えられます。: If the size is wrong, you can exchange it for another item any time within two weeks of purchase. | Jika ukuran tidak pas, bisa ditukar dengan barang lain kapan saja dalam dua minggu sejak pembelian. | ဆိုဒ်မကိုက်ရင် ဝယ်တဲ့နေ့ကစပြီး နှစ်ပတ်အတွင်း တခြားပစ္စည်းနဲ့ အချိန်မရွေး လဲနိုင်ပါတယ်။
+      - 品物[しなもの] と レシート の 両方[りょうほう] を、 売[う]り場[ば] ではなく、 入[い]り口[ぐち] の レジ へ 持[も]ってきて ください。: Bring both item and receipt to the checkout at the entrance, not the sales floor. | Bawa barang dan struk ke kasir di pintu masuk, bukan ke bagian penjualan. | ပစ္စည်းနဲ့ ပြေစာ နှစ်ခုစလုံးကို အရောင်းဌာန မဟုတ်ဘဲ အဝင်ဝကောင်တာကို ယူလာပါ။
       - ¶ 割引[わりびき] の 洋服[ようふく] も 大丈夫[だいじょうぶ] です が、 下着[したぎ] と 洗[あら]った 物[もの] は 取[と]り替[か]えられません。: Discounted clothes are fine, but underwear and washed items can't be exchanged. | Pakaian diskon boleh, tetapi pakaian dalam dan yang sudah dicuci tidak. | လျှော့ဈေးအဝတ် ရပေမဲ့ အတွင်းခံနဲ့ လျှော်ပြီးသား လဲမရပါဘူး။
       - 現金[げんきん] は 返[かえ]せません。: We cannot give cash refunds. | Uang tunai tidak dapat dikembalikan. | ငွေသား ပြန်မအမ်းပါဘူး။
     questions:
@@ -398,7 +398,7 @@ dialogues:
     title: A jacket for the mountain | Jaket untuk ke gunung | တောင်တက်အင်္ကျီ
     scene: shop
     lines:
-      - (min) 一万円[いちまんえん] 以下[いか] の 上着[うわぎ] は あります か。 富士山[ふじさん] で 着[き]る んです。: Have you a jacket for 10,000 yen or less? It's for Mount Fuji. | Ada jaket 10.000 yen ke bawah? Untuk di Gunung Fuji. | ယန်းတစ်သောင်းအောက် အပေါ်အင်္ကျီ ရှိလား။ ဖူဂျီတောင်မှာ ဝတ်မလို့ပါ။
+      - (min) 一万円[いちまんえん] 以下[いか] の 上着[うわぎ] は あります か。 富士山[ふじさん] で 着[き]る んです。: Have you a jacket for 10,000 yen or less? It's for Mount Fuji. | Ada jaket 10.000 yen ke bawah? Untuk di Gunung Fuji. | ယန်းတစ်သောင်းနဲ့အောက် အပေါ်အင်္ကျီ ရှိလား။ ဖူဂျီတောင်မှာ ဝတ်မလို့ပါ။
       - (woman) 山[やま] なら、 この 形[かたち] が 人気[にんき] です。 赤[あか] と 黒[くろ] が あります。: For the mountains this style is popular. There's red and black. | Kalau untuk gunung, model ini populer. Ada merah dan hitam. | တောင်အတွက်ဆို ဒီပုံစံ လူကြိုက်များပါတယ်။ အနီနဲ့ အနက် ရှိပါတယ်။
       - (min) 地味[じみ] な 色[いろ] が 好[す]き な んです が…。: I prefer quiet colours… | Saya suka warna kalem… | အရောင်ရိုးရိုး ကြိုက်လို့ပါ…။
       - (woman) 赤[あか] を 着[き]て いれば、 道[みち] に 迷[まよ]って も、 遠[とお]く=遠く から 見[み]えます よ。: If you wear red, you can be seen from afar even when lost. | Jika memakai merah, tersesat pun terlihat dari jauh. | အနီဝတ်ထားရင် လမ်းပျောက်လည်း အဝေးက မြင်ရတယ်။

@@ -10,7 +10,7 @@ words:
     - 熱[ねつ] が ある 子供[こども] の 様子[ようす] を 見[み] に 行[い]きます。: I'll go and see how the feverish child is. | Saya melihat keadaan anak yang demam. | ဖျားနေတဲ့ ကလေးရဲ့ အခြေအနေ သွားကြည့်ပါမယ်။
   利用者:
     - user of a service | pengguna layanan | ဝန်ဆောင်မှု သုံးစွဲသူ
-    - さくらホーム の 利用者[りようしゃ] は 三十人[さんじゅうにん] です。: Thirty people use Sakura Home. | Pengguna layanan Panti Sakura tiga puluh orang. | ဆာကူရာရိပ်သာမှာ ဝန်ဆောင်မှုယူသူ သုံးဆယ် ရှိပါတယ်။
+    - さくらホーム の 利用者[りようしゃ] は 三十人[さんじゅうにん] です。: Thirty people use Sakura Home. | Pengguna layanan Panti Sakura tiga puluh orang. | ဆာကူရာရိပ်သာမှာ ဝန်ဆောင်မှုယူသူ အယောက်သုံးဆယ် ရှိပါတယ်။
   たった今:
     - just this moment | barusan | အခုလေးတင်
     - バス は たった今[いま] 出[で]て しまいました。: The bus left just this moment. | Busnya barusan berangkat. | ကားက အခုလေးတင် ထွက်သွားပါတယ်။
@@ -84,7 +84,7 @@ words:
     - middle of the night | tengah malam | သန်းခေါင်
     - 夜中[よなか] の 二時[にじ] に トイレ に 起[お]きました。: I got up for the toilet at two in the night. | Saya bangun ke toilet pukul dua dini hari. | ညနှစ်နာရီမှာ အိမ်သာ ထသွားခဲ့ပါတယ်။
   ぬるい:
-    - lukewarm | suam-suam | ပူတူတူ
+    - lukewarm | suam-suam | ခပ်နွေးနွေး (သိပ်မပူတဲ့)
     - お風呂[ふろ] が ぬるい ので、 お湯[ゆ] を 足[た]しました。: The bath was lukewarm, so I added hot water. | Air mandinya suam-suam, jadi saya tambah air panas. | ချိုးရေ သိပ်မပူလို့ ရေနွေး ထပ်ထည့်ပါတယ်။
   残す:
     - to leave (some) | menyisakan | ချန်တယ်
@@ -142,7 +142,7 @@ grammar:
       right: これから 食[た]べる ところ です。
       why: What hasn't begun takes the dictionary form. | Yang belum dimulai memakai bentuk kamus. | မစရသေးတာမှာ အဘိဓာန်ပုံစံ သုံးပါ။
     neighbour:
-      〜予定[よてい] です: That can be far in the future. | Itu bisa masih lama. | အဲဒါက အဝေးကြီး လိုသေးတာလည်း ဖြစ်နိုင်ပါတယ်။
+      〜予定[よてい] です: That can be far in the future. | Itu bisa masih lama. | အဲဒါက အချိန်အများကြီး လိုသေးတာလည်း ဖြစ်နိုင်ပါတယ်။
     examples:
       - これから 青木[あおき] さん を <起[お]こす ところ です>。: I'm just about to wake Mr Aoki. | Saya baru akan membangunkan Pak Aoki. | အာအိုကိဆန်းကို နှိုးတော့မလို့ပါ။
       - ちょうど 食事[しょくじ] が <始[はじ]まる ところ です>。: The meal is just about to start. | Acara makan baru akan dimulai. | ထမင်းဝိုင်း စတော့မလို့ပါ။
@@ -171,7 +171,7 @@ grammar:
     mistake:
       wrong: 兄[あに] は 車[くるま] を 二台[にだい] 持[も]って いる ところ です。
       right: 兄[あに] は 車[くるま] を 二台[にだい] 持[も]って います。
-      why: Owning is a state, not an action in progress. | Keadaan tidak punya tahap. | အခြေအနေမှာ အဆင့် မရှိပါဘူး။
+      why: Owning is a state, not an action in progress. | Memiliki adalah keadaan, bukan kegiatan yang sedang berlangsung. | ပိုင်ဆိုင်တာက အခြေအနေပါ၊ လုပ်နေဆဲ အလုပ် မဟုတ်ပါဘူး။
     neighbour:
       〜て いる: Alone it can also be a habit or a state. | Tanpa ところ bisa juga kebiasaan atau keadaan. | ところ မပါရင် အလေ့၊ အခြေအနေလည်း ဖြစ်နိုင်ပါတယ်။
     examples:
@@ -208,7 +208,7 @@ grammar:
     examples:
       - たった今[いま] お風呂[ふろ] が <済[す]んだ ところ です>。: Bath time has just this moment finished. | Mandinya barusan selesai. | အခုလေးတင် ရေချိုးပြီးတာပါ။
       - 今[いま] 駅[えき] に <着[つ]いた ところ です>。: I've just arrived at the station. | Saya baru saja tiba di stasiun. | အခုလေးတင် ဘူတာ ရောက်တာပါ။
-      - 子供[こども] が やっと <眠[ねむ]った ところ です>。: The child has only just dropped off at last. | Anak saya akhirnya baru saja tertidur. | ကလေး အခုမှပဲ အိပ်ပျော်သွားတာပါ။
+      - 子供[こども] が やっと <眠[ねむ]った ところ です>。: The child has finally just fallen asleep. | Anak saya akhirnya baru saja tertidur. | ကလေး အခုမှပဲ အိပ်ပျော်သွားတာပါ။
     exercises:
       - choose:
           たった今[いま] <報告[ほうこく]した> ところ です。: I've just this moment reported it. | Saya barusan melaporkannya. | အခုလေးတင် သတင်းပို့ပြီးတာပါ။
@@ -247,7 +247,7 @@ grammar:
           予定[よてい]: This is for the future. | Ini untuk masa depan. | ဒါက အနာဂတ်အတွက်ပါ။
           しか: しか needs a negative. | しか perlu bentuk negatif. | しか က အငြင်း လိုပါတယ်။
       - choose:
-          買[か]った ばかり <の> 靴[くつ] を 汚[よご]しました。: I dirtied the shoes I'd only just bought. | Saya mengotori sepatu yang baru dibeli. | ဝယ်ခါစ ဖိနပ်ကို ပေစေမိပါတယ်။
+          買[か]った ばかり <の> 靴[くつ] を 汚[よご]しました。: I dirtied the shoes I'd only just bought. | Saya mengotori sepatu yang baru dibeli. | ဝယ်ခါစ ဖိနပ်ကို ပေအောင် လုပ်မိပါတယ်။
         wrong:
           に: A noun needs の before it. | Sebelum kata benda perlu の. | နာမ်ရှေ့မှာ の လိုပါတယ်။
           だ: だ ends a sentence. | だ mengakhiri kalimat. | だ က ဝါကျဆုံးတာပါ။
@@ -302,7 +302,7 @@ grammar:
     examples:
       - 利用者[りようしゃ] が 散歩[さんぽ]して いる <間[あいだ] に>、 シーツ を 取[と]り替[か]えます。: We change the sheets while the residents are out walking. | Selagi penghuni berjalan-jalan, seprai kami ganti. | ရိပ်သာနေသူတွေ လမ်းလျှောက်နေတုန်း အိပ်ရာခင်း လဲပါတယ်။
       - 留守[るす] の <間[あいだ] に>、 友達[ともだち] が 来[き]ました。: A friend came while I was out. | Teman datang selagi saya pergi. | အိမ်မှာ မရှိတုန်း သူငယ်ချင်း လာပါတယ်။
-      - 知[し]らない <間[あいだ] に>、 お茶[ちゃ] が ぬるく なりました。: Before I knew it, the tea had gone lukewarm. | Tanpa sadar, tehnya jadi suam-suam. | မသိလိုက်ခင် ရေနွေးကြမ်း အေးစက်စက် ဖြစ်သွားပါတယ်။
+      - 知[し]らない <間[あいだ] に>、 お茶[ちゃ] が ぬるく なりました。: Before I knew it, the tea had gone lukewarm. | Tanpa sadar, tehnya jadi suam-suam. | မသိလိုက်ခင် ရေနွေးကြမ်း သိပ်မပူတော့ပါဘူး။
     exercises:
       - choose:
           昼寝[ひるね] の 間[あいだ] <に> 荷物[にもつ] が 届[とど]きました。: A parcel came during my nap. | Paket datang selagi saya tidur siang. | တရေးအိပ်နေတုန်း ပါဆယ် ရောက်ပါတယ်။
@@ -404,8 +404,8 @@ dialogues:
       - (man) シーツ は 済[す]みました か。: Are the sheets done? | Seprai sudah beres? | အိပ်ရာခင်း ပြီးပြီလား။
       - (ani) まだ です。 これから 取[と]り替[か]える ところ です。: Not yet. I'm just about to change them. | Belum. Baru akan saya ganti. | မပြီးသေးဘူး။ အခု လဲတော့မလို့ပါ။
       - (man) それ は 食事[しょくじ] の 間[あいだ] に 僕[ぼく] が やります。 記録[きろく] が 済[す]んだら、 帰[かえ]って ください。: I'll do that during breakfast. Go home once the records are done. | Itu saya kerjakan selagi mereka makan. Setelah catatan beres, pulanglah. | အဲဒါ ထမင်းစားချိန်မှာ ကျွန်တော် လုပ်မယ်။ မှတ်တမ်းပြီးရင် ပြန်ပါ။
-      - (ani) ありがとうございます。 うち で ぐっすり 寝[ね]ます。 おやすみなさい。: Thank you. I'll sleep soundly at home. Good night. | Terima kasih. Saya akan tidur nyenyak. Selamat malam. | ကျေးဇူးပါ။ အိမ်မှာ အဝ အိပ်မယ်။ ကောင်းသောညပါ။
-      - (man) 朝[あさ] の 七時[しちじ] です けど ね。: It's seven in the morning, though. | Padahal pukul tujuh pagi. | မနက် ခုနစ်နာရီတော့ ရှိပြီနော်။
+      - (ani) ありがとうございます。 うち で ぐっすり 寝[ね]ます。 おやすみなさい。: Thank you. I'll sleep soundly at home. Good night. | Terima kasih. Saya akan tidur nyenyak di rumah. Selamat malam. | ကျေးဇူးပါ။ အိမ်မှာ အဝ အိပ်မယ်။ ကောင်းသောညပါ။
+      - (man) 朝[あさ] の 七時[しちじ] です けど ね。: It's seven in the morning, though. | Padahal pukul tujuh pagi. | အခုက မနက် ခုနစ်နာရီလေ။
     questions:
       - ask: What is Ani doing now? | Ani sedang apa sekarang? | အာနီ အခု ဘာလုပ်နေလဲ။
         right: 記録[きろく] を 書[か]いて いる

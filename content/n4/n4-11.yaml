@@ -13,13 +13,13 @@ words:
     - 今夜[こんや] は 月[つき] が きれい です ね。: The moon is lovely tonight. | Malam ini bulannya indah, ya. | ဒီည လက လှတယ်နော်။
   激しい:
     - fierce; intense | dahsyat; hebat | ပြင်းထန်တဲ့
-    - 激[はげ]しい 雨[あめ] で 前[まえ] が 見[み]えません。: I can't see ahead in this fierce rain. | Depan tidak terlihat karena hujan dahsyat. | မိုးပြင်းထန်လို့ ရှေ့ကို မမြင်ရပါဘူး။
+    - 激[はげ]しい 雨[あめ] で 前[まえ] が 見[み]えません。: I can't see ahead in this fierce rain. | Pandangan ke depan tertutup karena hujan dahsyat. | မိုးပြင်းထန်လို့ ရှေ့ကို မမြင်ရပါဘူး။
   地震:
     - earthquake | gempa bumi | ငလျင်
     - 地震[じしん] の 時[とき] は 机[つくえ] の 下[した] に 入[はい]ります。: In an earthquake, get under a desk. | Saat gempa, masuklah ke bawah meja. | ငလျင်လှုပ်ရင် စားပွဲအောက် ဝင်ရပါတယ်။
   揺れる:
     - to shake; to sway | berguncang; bergoyang | လှုပ်ယမ်းတယ်
-    - 船[ふね] が 揺[ゆ]れて、 気分[きぶん] が 悪[わる]く なりました。: The boat rocked and I felt sick. | Kapalnya bergoyang dan saya jadi mual. | သင်္ဘော လှုပ်ယမ်းလို့ နေရခက်လာပါတယ်။
+    - 船[ふね] が 揺[ゆ]れて、 気分[きぶん] が 悪[わる]く なりました。: The boat rocked and I felt sick. | Kapalnya bergoyang dan saya jadi mual. | သင်္ဘော လှုပ်ယမ်းလို့ မူးဝေလာပါတယ်။
   中止:
     - calling off (an event) | pembatalan (acara) | ပွဲဖျက်သိမ်းခြင်း
     - 雨[あめ] で 試合[しあい] が 中止[ちゅうし] に なりました。: The match was called off for rain. | Pertandingan dibatalkan karena hujan. | မိုးကြောင့် ပြိုင်ပွဲ ပျက်သွားပါတယ်။
@@ -31,7 +31,7 @@ words:
     - その 男[おとこ]の子[こ] は 今[いま]にも 泣[な]きそう です。: That boy looks about to cry at any moment. | Anak laki-laki itu nyaris menangis. | အဲဒီကောင်လေးက အခုပဲ ငိုတော့မလိုပါပဲ။
   避難:
     - evacuation | pengungsian | ဘေးလွတ်ရာ ရှောင်ခြင်း
-    - 危[あぶ]ない ので、 学校[がっこう] に 避難[ひなん]しました。: It was dangerous, so we evacuated to the school. | Karena berbahaya, kami mengungsi ke sekolah. | အန္တရာယ်ရှိလို့ ကျောင်းကို ရှောင်ခဲ့ပါတယ်။
+    - 危[あぶ]ない ので、 学校[がっこう] に 避難[ひなん]しました。: It was dangerous, so we evacuated to the school. | Karena berbahaya, kami mengungsi ke sekolah. | အန္တရာယ်ရှိလို့ ကျောင်းမှာ သွားခိုလှုံခဲ့ပါတယ်။
   続く:
     - to go on; to last | berlanjut | ဆက်ဖြစ်နေတယ်
     - 暑[あつ]い 日[ひ] が 続[つづ]いて います。: The hot days go on. | Hari-hari panas terus berlanjut. | ပူတဲ့ရက်တွေ ဆက်နေပါတယ်။
@@ -170,7 +170,7 @@ grammar:
     means: according to | menurut | …အရ
     forms: よる
     formation: source + に よる と | sumber + に よる と | သတင်းရင်းမြစ် + に よる と
-    explain: This names where your news came from. The sentence usually ends in そう です or らしい です. | Pola ini menyebut sumber kabar, bukan pendapat sendiri. Kalimatnya biasanya berakhir dengan そう です. | သတင်း ဘယ်ကရလဲ ပြတာပါ။ ဝါကျကို そう です နဲ့ ဆုံးလေ့ ရှိပါတယ်။
+    explain: This names where your news came from. The sentence usually ends in そう です or らしい です. | Pola ini menyebut sumber kabar, bukan pendapat sendiri. Kalimatnya biasanya berakhir dengan そう です atau らしい です. | သတင်း ဘယ်ကရလဲ ပြတာပါ။ ဝါကျကို そう です ဒါမှမဟုတ် らしい です နဲ့ ဆုံးလေ့ ရှိပါတယ်။
     mistake:
       wrong: ニュース を よる と、 雪[ゆき] だ そう です。
       right: ニュース に よる と、 雪[ゆき] だ そう です。
@@ -183,7 +183,7 @@ grammar:
       - 駅員[えきいん] の 話[はなし] <に よる と>、 特急[とっきゅう] は 遅[おく]れる そう です。: According to the attendant, the express will be late. | Menurut petugas, kereta ekspres akan terlambat. | ဘူတာဝန်ထမ်း အပြောအရ အမြန်ရထား နောက်ကျမယ်တဲ့။
     exercises:
       - choose:
-          新聞[しんぶん] <に> よる と、 米[こめ] が 高[たか]く なる そう です。: According to the paper, rice will go up. | Menurut koran, beras akan mahal. | သတင်းစာအရ ဆန်ဈေး တက်မယ်တဲ့။
+          新聞[しんぶん] <に> よる と、 米[こめ] が 高[たか]く なる そう です。: According to the paper, rice will go up. | Menurut koran, harga beras akan naik. | သတင်းစာအရ ဆန်ဈေး တက်မယ်တဲ့။
         wrong:
           で: よる needs に. | よる perlu に. | よる မှာ に လိုပါတယ်။
           が: The paper is the source, not the subject. | Koran adalah sumber, bukan subjek. | သတင်းစာက ကတ္တား မဟုတ်ပါဘူး။
@@ -224,7 +224,7 @@ grammar:
           咲[さ]く そう: That is hearsay. | Itu berarti “katanya”. | အဲဒါက “တဲ့” ပါ။
           咲[さ]きたい: That is a wish. | Itu keinginan. | အဲဒါက ဆန္ဒပါ။
       - type:
-          電車[でんしゃ] に <遅[おく]れそう> です。: It looks as if I'll be late for the train. | Tampaknya saya akan ketinggalan kereta. | ရထား နောက်ကျတော့မယ့်ပုံပဲ။
+          電車[でんしゃ] に <遅[おく]れそう> です。: It looks as if I'll be late for the train. | Tampaknya saya akan ketinggalan kereta. | ရထား မမီတော့မယ့်ပုံပဲ။
         from: 遅[おく]れる
         why: Replace る with そう. | Ganti る dengan そう. | る နေရာမှာ そう ထည့်ပါ။
       - spot:
@@ -233,7 +233,7 @@ grammar:
         why: What you see takes the stem. | Yang terlihat memakai bentuk tanpa ます. | မြင်ရတာဆို ます ဖြုတ်ပုံစံ သုံးပါ။
   contrast-sou:
     means: “looks” or “I hear” | “kelihatannya” atau “katanya” | “ပုံပဲ” နဲ့ “တဲ့”
-    formation: stem + そう (looks), plain form + そう (heard) | pokok kata + そう (terlihat), bentuk biasa + そう (kabar) | ပင်စည် + そう (မြင်ရ)၊ ရိုးရိုးပုံစံ + そう (ကြားရ)
+    formation: stem + そう (looks), plain form + そう (heard) | pokok kata + そう (terlihat), bentuk biasa + そう (kabar) | ပင်ရင်း + そう (မြင်ရ)၊ ရိုးရိုးပုံစံ + そう (ကြားရ)
     explain: Look at what comes before そう. A shortened word gives your own impression. A complete plain form gives someone else's news. | Lihat kata sebelum そう. Kata yang dipotong berarti kesan sendiri. Bentuk biasa yang utuh berarti kabar. | そう ရှေ့ကို ကြည့်ပါ။ အဆုံးဖြုတ်ထားရင် ကိုယ့်အမြင်ပါ။ အပြည့်အစုံဆိုရင် ကြားရတဲ့ သတင်းပါ။
     mistake:
       wrong: 明日[あした] は 晴[は]れる そう な 天気[てんき] です。
@@ -242,8 +242,8 @@ grammar:
     neighbour:
       〜よう です: よう is a conclusion from clues. | よう adalah kesimpulan dari petunjuk. | よう က သဲလွန်စကနေ ကောက်ချက်ချတာပါ။
     examples:
-      - 空[そら] が 暗[くら]い です。 <降[ふ]りそう> です ね。: The sky is dark. It looks like rain. | Langit gelap. Kelihatannya akan hujan. | ကောင်းကင် မှောင်နေတယ်။ ရွာမယ့်ပုံပဲနော်။
-      - ラジオ で 聞[き]きました。 夜[よる] は <降[ふ]る そう> です。: I heard on the radio that it will rain at night. | Saya dengar di radio, katanya malam hujan. | ရေဒီယိုမှာ ကြားတယ်။ ည ရွာမယ်တဲ့။
+      - 空[そら] が 暗[くら]い です。 <降[ふ]りそう> です ね。: The sky is dark. It looks like rain. | Langit gelap. Kelihatannya akan hujan. | ကောင်းကင် မှောင်နေတယ်။ မိုးရွာမယ့်ပုံပဲနော်။
+      - ラジオ で 聞[き]きました。 夜[よる] は <降[ふ]る そう> です。: I heard on the radio that it will rain at night. | Saya dengar di radio, katanya malam hujan. | ရေဒီယိုမှာ ကြားတယ်။ ည မိုးရွာမယ်တဲ့။
       - この スープ は <辛[から]そう> です が、 <甘[あま]い そう> です。: This soup looks spicy, but I hear it is sweet. | Sup ini tampak pedas, tetapi katanya manis. | ဒီဟင်းချိုက စပ်မယ့်ပုံပေမဲ့ ချိုတယ်တဲ့။
     exercises:
       - choose:
@@ -259,7 +259,7 @@ grammar:
       - type:
           風[かぜ] が <やみそう> です。: The wind looks about to drop. | Angin kelihatannya akan reda. | လေ ငြိမ်တော့မယ့်ပုံပဲ။
         from: やむ
-        why: An impression takes the stem. | Kesan memakai pokok kata. | အမြင်ဆို ပင်စည်ကို သုံးပါ။
+        why: An impression takes the stem. | Kesan memakai pokok kata. | အမြင်ဆို ကြိယာရင်းကို သုံးပါ။
       - spot:
           姉[あね] は <元気[げんき] だ そう> です。: I hear my sister is well. | Katanya kakak saya sehat. | အစ်မ နေကောင်းတယ်တဲ့။
         error: 元気[げんき] そう
@@ -367,10 +367,10 @@ passages:
     title: A notice from the factory | Pengumuman pabrik | စက်ရုံ အသိပေးစာ
     lines:
       - ¶ 天気予報[てんきよほう] に よる と、 今夜[こんや] 大[おお]きい 台風[たいふう] が 来[く]る そう です。: According to the forecast, a big typhoon is coming tonight. | Menurut prakiraan, topan besar datang malam ini. | ခန့်မှန်းချက်အရ ဒီည တိုင်ဖွန်းကြီး လာမယ်တဲ့။
-      - 激[はげ]しい 雨[あめ] が 朝[あさ] まで 続[つづ]く ため、 明日[あした] の 午前[ごぜん] の 作業[さぎょう] は 中止[ちゅうし]します。: As fierce rain will last until morning, tomorrow morning's work is cancelled. | Karena hujan dahsyat berlanjut sampai pagi, kerja besok pagi dibatalkan. | မနက်အထိ မိုးပြင်းမှာကြောင့် မနက်ဖြန် မနက်ပိုင်းအလုပ်ကို ဖျက်ပါမယ်။
+      - 激[はげ]しい 雨[あめ] が 朝[あさ] まで 続[つづ]く ため、 明日[あした] の 午前[ごぜん] の 作業[さぎょう] は 中止[ちゅうし]します。: As fierce rain will last until morning, tomorrow morning's work is cancelled. | Karena hujan dahsyat berlanjut sampai pagi, kerja besok pagi dibatalkan. | မနက်အထိ မိုးသည်းနေမှာမို့ မနက်ဖြန် မနက်ပိုင်းအလုပ်ကို ဖျက်ပါမယ်။
       - 午後[ごご] の 予定[よてい] は、 十時[じゅうじ] に メール で 知[し]らせます。: We will email the afternoon's plan at ten. | Jadwal siang dikabarkan lewat surel pukul sepuluh. | မွန်းလွဲ အစီအစဉ်ကို ဆယ်နာရီမှာ အီးမေးလ်နဲ့ အသိပေးပါမယ်။
       - ¶ 停電[ていでん] の 場合[ばあい] は、 ラジオ で 情報[じょうほう] を 確認[かくにん]して ください。: If the power fails, check the radio for information. | Jika listrik mati, pantau informasi lewat radio. | မီးပျက်ရင် ရေဒီယိုနဲ့ သတင်း နားထောင်ပါ။
-      - 寮[りょう] は 川[かわ] に 近[ちか]い ので、 寮[りょう] の 人[ひと] は 暗[くら]く なる 前[まえ] に 高校[こうこう] へ 避難[ひなん]して ください。: The dormitory is near the river, so residents should evacuate to the high school before dark. | Asrama dekat sungai, jadi penghuninya harap mengungsi ke SMA sebelum gelap. | အဆောင်က မြစ်နဲ့နီးလို့ အဆောင်နေသူတွေ မမှောင်ခင် အထက်တန်းကျောင်းကို ရှောင်ပါ။
+      - 寮[りょう] は 川[かわ] に 近[ちか]い ので、 寮[りょう] の 人[ひと] は 暗[くら]く なる 前[まえ] に 高校[こうこう] へ 避難[ひなん]して ください。: The dormitory is near the river, so residents should evacuate to the high school before dark. | Asrama dekat sungai, jadi penghuninya harap mengungsi ke SMA sebelum gelap. | အဆောင်က မြစ်နဲ့နီးလို့ အဆောင်နေသူတွေ မမှောင်ခင် အထက်တန်းကျောင်းမှာ သွားခိုလှုံပါ။
     questions:
       - ask: How will workers learn about the afternoon? | Bagaimana pekerja tahu jadwal siang? | မွန်းလွဲအစီအစဉ်ကို ဘယ်လို သိရမလဲ။
         right: メール
@@ -386,7 +386,7 @@ passages:
     title: The night of the power cut | Malam mati listrik | မီးပျက်တဲ့ည
     lines:
       - ¶ ゆうべ 番組[ばんぐみ] を 見[み]て いたら、 外[そと] が 光[ひか]って、 へや が 真[ま]っ暗[くら] に なった。: Last night I was watching a programme when there was a flash and the room went dark. | Semalam saat menonton acara TV, di luar berkilat dan kamar jadi gelap gulita. | မနေ့ညက အစီအစဉ် ကြည့်နေတုန်း အပြင်မှာ လက်ခနဲဖြစ်ပြီး အခန်း မှောင်သွားတယ်။
-      - 近[ちか]く に 雷[かみなり] が 落[お]ちた らしい。: Apparently lightning had struck nearby. | Rupanya petir menyambar di dekat sini. | အနားမှာ မိုးကြိုးပစ်တယ် ဆိုပဲ။
+      - 近[ちか]く に 雷[かみなり] が 落[お]ちた らしい。: Apparently lightning had struck nearby. | Rupanya petir menyambar di dekat sini. | အနားမှာ မိုးကြိုးပစ်သွားပုံရတယ်။
       - 大家[おおや] の 小野[おの] さん が 心配[しんぱい] で、 見[み] に 行[い]った。: Worried about my landlady Mrs Ono, I went to check. | Karena khawatir pada Bu Ono, pemilik apartemen, saya menengoknya. | အိမ်ရှင် အိုနိုဆန်းကို စိတ်ပူလို့ သွားကြည့်တယ်။
       - 小野[おの] さん は 無事[ぶじ] だった が、 「モチ が いない」 と 今[いま]にも 泣[な]きそう だった。: She was safe, but close to tears because Mochi was missing. | Ia selamat, tetapi nyaris menangis karena Mochi hilang. | သူ ဘေးကင်းပေမဲ့ “မိုချီ မရှိဘူး” ဆိုပြီး ငိုတော့မလိုပဲ။
       - ¶ 庭[にわ] も 屋根[やね] の 上[うえ] も 見[み]た が、 いなかった。: We looked in the garden and on the roof, but no cat. | Kami melihat ke halaman dan atap, tetapi tidak ada. | ခြံထဲရော ခေါင်မိုးပေါ်ရော ကြည့်ပေမဲ့ မရှိဘူး။
@@ -410,7 +410,7 @@ dialogues:
     scene: care-home
     lines:
       - (ani) 蒸[む]し暑[あつ]い です ね。 午後[ごご] は 散歩[さんぽ] に 行[い]きましょう か。: It's muggy. Shall we take a walk this afternoon? | Gerah, ya. Siang nanti kita jalan-jalan? | ပူအိုက်တယ်နော်။ မွန်းလွဲ လမ်းလျှောက်ကြမလား။
-      - (aoki) 今[いま] 行[い]こう。 午後[ごご] は 降[ふ]りそう だ。: Let's go now. It looks like rain later. | Sekarang saja. Siang nanti tampaknya hujan. | အခု သွားစို့။ မွန်းလွဲ ရွာမယ့်ပုံပဲ။
+      - (aoki) 今[いま] 行[い]こう。 午後[ごご] は 降[ふ]りそう だ。: Let's go now. It looks like rain later. | Sekarang saja. Siang nanti tampaknya hujan. | အခု သွားစို့။ မွန်းလွဲ မိုးရွာမယ့်ပုံပဲ။
       - (ani) でも、 テレビ に よる と、 夜[よる] まで 晴[は]れる そう です よ。: But the TV says it will be fine until night. | Tapi menurut TV, cerah sampai malam. | ဒါပေမဲ့ တီဗီအရ ညအထိ နေသာမယ်တဲ့။
       - (aoki) 富士山[ふじさん] の 上[うえ] に 丸[まる]い 雲[くも] が ある だろう。 あれ が 出[で]る と、 天気[てんき] が 変[か]わる んだ。: See the round cloud over Fuji? When that appears, the weather turns. | Ada awan bundar di atas Fuji, kan? Kalau itu muncul, cuaca berubah. | ဖူဂျီပေါ်မှာ တိမ်ဝိုင်း ရှိတယ်မလား။ အဲဒါပေါ်ရင် ရာသီဥတု ပြောင်းတာ။
       - (ani) すごい。 雲[くも] だけ で 分[わ]かる んです か。: Amazing. You can tell just from a cloud? | Hebat. Bisa tahu dari awan saja? | တော်လိုက်တာ။ တိမ်နဲ့တင် သိတာလား။

@@ -4,7 +4,7 @@ words:
     - 事故[じこ] の 時[とき] は 警察[けいさつ] を 呼[よ]びます。: After an accident, call the police. | Saat kecelakaan, panggil polisi. | မတော်တဆဖြစ်ရင် ရဲခေါ်ရပါတယ်။
   盗む:
     - to steal | mencuri | ခိုးတယ်
-    - ねこ が 台所[だいどころ] から 魚[さかな] を 盗[ぬす]みました。: The cat stole a fish from the kitchen. | Kucing mencuri ikan dari dapur. | ကြောင်က မီးဖိုချောင်က ငါးကို ခိုးသွားပါတယ်။
+    - ねこ が 台所[だいどころ] から 魚[さかな] を 盗[ぬす]みました。: The cat stole a fish from the kitchen. | Kucing mencuri ikan dari dapur. | ကြောင်က မီးဖိုချောင်ထဲက ငါးကို ခိုးသွားပါတယ်။
   忘れ物:
     - thing left behind | barang tertinggal | မေ့ကျန်ပစ္စည်း
     - バス に 忘[わす]れ物[もの] を しました。: I left something on the bus. | Barang saya tertinggal di bus. | ဘတ်စ်ကားပေါ်မှာ ပစ္စည်း မေ့ကျန်ခဲ့ပါတယ်။
@@ -57,7 +57,7 @@ words:
     - ambulance | ambulans | လူနာတင်ယာဉ်
     - 人[ひと] が 倒[たお]れて います。 救急車[きゅうきゅうしゃ] を 呼[よ]んで！: Someone has collapsed. Call an ambulance! | Ada orang pingsan. Panggil ambulans! | လူ လဲနေတယ်။ လူနာတင်ယာဉ် ခေါ်ပါ။
   すると:
-    - just then; thereupon | lalu tiba-tiba | အဲဒီအခါ
+    - just then; thereupon | lalu; seketika itu | အဲဒီအခါ
     - ボタン を 押[お]しました。 すると、 ドア が 開[あ]きました。: I pressed the button, and thereupon the door opened. | Saya menekan tombol. Lalu pintu terbuka. | ခလုတ် နှိပ်လိုက်တယ်။ အဲဒီအခါ တံခါး ပွင့်သွားပါတယ်။
   見つける:
     - to find | menemukan | ရှာတွေ့တယ်
@@ -119,7 +119,7 @@ kanji:
     - Balance a <bean> on top and you cannot move your <head>. | Taruh <kacang> di ubun-ubun, lalu jangan gerakkan <kepala>. | <ပဲ> စေ့ တင်ထားလို့ မလှုပ်ရဲတဲ့ <ခေါင်း> ပါ။
   弟:
     - younger brother | adik laki-laki | ညီ
-    - Who would <mourn> a beetle's <feelers>, snapped by a <slash>? My <younger brother>. | Siapa yang <berkabung> karena <sungut> kumbang patah jadi <garis miring>? <adik laki-laki> saya. | ပိုးကောင် <ဦးမှင်> ကျိုးပြီး <မျဉ်းစောင်း> ဖြစ်လို့ <ဝမ်းနည်းကြေကွဲ> နေတာ <ညီ> ပါ။
+    - Who would <mourn> a beetle's <feelers>, snapped by a <slash>? My <younger brother>. | Siapa yang <berkabung> karena <sungut> kumbang patah jadi <garis miring>? <Adik laki-laki> saya. | ပိုးကောင် <ဦးမှင်> ကျိုးပြီး <မျဉ်းစောင်း> ဖြစ်လို့ <ဝမ်းနည်းကြေကွဲ> နေတာ <ညီ> ပါ။
   姉:
     - elder sister | kakak perempuan | အစ်မ
     - The <woman> who leads me through the <market> is my <elder sister>. | <Perempuan> yang menuntunku di <pasar> adalah <kakak perempuan>. | <ဈေး> ထဲမှာ လက်ဆွဲခေါ်တဲ့ <မိန်းမ> က <အစ်မ> ပါ။
@@ -145,7 +145,7 @@ grammar:
       〜て もらう: Use this for a favour you wanted. | Ini untuk bantuan yang diinginkan. | ကိုယ်လိုချင်တဲ့ အကူအညီဆို ဒါကို သုံးပါ။
     slip: verb-group
     examples:
-      - 森[もり] さん に <褒[ほ]められました>。: I was praised by Ms Mori. | Saya dipuji Bu Mori. | မိုရိဆန်းရဲ့ ချီးကျူးတာ ခံရပါတယ်။
+      - 森[もり] さん に <褒[ほ]められました>。: I was praised by Ms Mori. | Saya dipuji Bu Mori. | မိုရိဆန်း ချီးကျူးတာ ခံရပါတယ်။
       - 朝[あさ] 五時[ごじ] に ねこ に <起[お]こされました>。: I was woken by the cat at five. | Saya dibangunkan kucing pukul lima. | မနက် ငါးနာရီမှာ ကြောင်နှိုးတာ ခံရပါတယ်။
       - 先輩[せんぱい] に パーティー に <招待[しょうたい]されました>。: I was invited to a party by my senior. | Saya diundang senior ke pesta. | စီနီယာက ပါတီကို ဖိတ်တာ ခံရပါတယ်။
     exercises:
@@ -169,7 +169,7 @@ grammar:
         error: 注意[ちゅうい]しました
         why: You received the warning, so use される. | Anda yang ditegur, jadi pakai される. | ကိုယ်က ခံရသူမို့ される သုံးပါ။
   passive-of-trouble:
-    means: have something done to what is yours | milik saya kena sesuatu | ကိုယ့်ဟာကို …ခံရတယ်
+    means: have something done to what is yours | milik saya di-… orang (merugikan) | ကိုယ့်ဟာကို …ခံရတယ်
     formation: doer + に + thing + を + passive | pelaku + に + benda + を + pasif | ပြုလုပ်သူ + に + ပစ္စည်း + を + ခံရပုံစံ
     explain: When your belongings or body suffer, you stay the subject and the thing keeps を. The sentence shows that you were troubled. | Berbeda dari “dompet saya dicuri”, subjeknya tetap saya dan bendanya memakai を. Kalimat ini menunjukkan kerugian. | ကိုယ့်ပစ္စည်း ထိခိုက်ရင် ကိုယ်က ကတ္တားဖြစ်ပြီး ပစ္စည်းမှာ を လိုက်ပါတယ်။ နစ်နာကြောင်း ပြပါတယ်။
     mistake:
@@ -184,7 +184,7 @@ grammar:
       - 駅[えき] で かばん <を 盗[ぬす]まれました>。: I had my bag stolen at the station. | Tas saya dicuri di stasiun. | ဘူတာမှာ အိတ် အခိုးခံရပါတယ်။
     exercises:
       - choose:
-          わたし は 弟[おとうと] に カメラ <を> 壊[こわ]されました。: My brother broke my camera. | Kamera saya dirusak adik. | ကင်မရာကို ညီ ဖျက်တာ ခံရပါတယ်။
+          わたし は 弟[おとうと] に カメラ <を> 壊[こわ]されました。: My brother broke my camera. | Kamera saya dirusak adik. | ကင်မရာကို ညီ ဖျက်ဆီးတာ ခံရပါတယ်။
         wrong:
           に: The camera is not the doer. | Kamera bukan pelaku. | ကင်မရာက လုပ်သူ မဟုတ်ပါဘူး။
           で: The camera is not a tool here. | Kamera bukan alat di sini. | ကင်မရာက ကိရိယာ မဟုတ်ပါဘူး။
@@ -328,7 +328,7 @@ grammar:
         from: 立[た]つ
         why: つ becomes とう. | つ menjadi とう. | つ က とう ဖြစ်ပါတယ်။
       - spot:
-          <出[で]かけよう> と したら、 雨[あめ] が 降[ふ]りました。: Just as I was going out, it rained. | Saat hendak pergi, hujan turun. | အပြင်ထွက်မလို့လုပ်တော့ မိုးရွာပါတယ်။
+          <出[で]かけよう> と したら、 雨[あめ] が 降[ふ]って きました。: Just as I was going out, it started to rain. | Saat hendak pergi, hujan turun. | အပြင်ထွက်မလို့လုပ်တော့ မိုးရွာပါတယ်။
         error: 出[で]かけて
         why: Use the volitional form. | Pakai bentuk ajakan. | ဆန္ဒပြပုံစံ သုံးပါ။
   hazu:
@@ -347,7 +347,7 @@ grammar:
       - 電気[でんき] は 消[け]した <はず です> が。: I'm sure I turned off the light. | Seharusnya lampu sudah saya matikan. | မီး ပိတ်ခဲ့တာ သေချာပါတယ်။
     exercises:
       - choose:
-          アニ さん は 今夜[こんや] 夜勤[やきん] <の> はず です。: Ani should be on night shift tonight. | Seharusnya Ani dinas malam ini. | အာနီ ဒီည ညဆိုင်း ဖြစ်ရမှာပါ။
+          アニ さん は 今夜[こんや] 夜勤[やきん] <の> はず です。: Ani should be on night shift tonight. | Malam ini seharusnya Ani kebagian sif malam. | အာနီ ဒီည ညဆိုင်း ဖြစ်ရမှာပါ။
         wrong:
           だ: だ can't precede はず. | だ tidak bisa sebelum はず. | はず ရှေ့မှာ だ မရပါဘူး။
           に: A noun joins with の. | Kata benda disambung の. | နာမ်ကို の နဲ့ ဆက်ပါ။
@@ -369,8 +369,8 @@ passages:
     title: From the police box | Dari pos polisi | ရဲကင်းက အသိပေးစာ
     lines:
       - ¶ 先月[せんげつ]、 この 辺[へん] で 自転車[じてんしゃ] が 十台[じゅうだい] 盗[ぬす]まれました。: Ten bicycles were stolen in this area last month. | Bulan lalu sepuluh sepeda dicuri di sekitar sini. | ပြီးခဲ့တဲ့လက ဒီအနီးမှာ စက်ဘီး ဆယ်စီး အခိုးခံရပါတယ်။
-      - 一番[いちばん] 多[おお]かった の は、 駅[えき] の 前[まえ] で は なくて、 スーパー の 裏[うら] です。: Most went not from the station front but from behind the supermarket. | Terbanyak bukan di depan stasiun, tetapi di belakang swalayan. | အများဆုံးက ဘူတာရှေ့ မဟုတ်ဘဲ စူပါမားကတ် နောက်မှာပါ။
-      - ほとんど の 人[ひと] が、 うっかり かぎ を かける の を 忘[わす]れて いました。: Most owners had carelessly forgotten to lock up. | Hampir semua pemilik lengah dan lupa mengunci. | အများစုက အမှတ်တမဲ့ သော့ခတ်ဖို့ မေ့ခဲ့ကြပါတယ်။
+      - 一番[いちばん] 多[おお]かった の は、 駅[えき] の 前[まえ] で は なくて、 スーパー の 裏[うら] です。: The most thefts were not in front of the station but behind the supermarket. | Terbanyak bukan di depan stasiun, tetapi di belakang swalayan. | အများဆုံးက ဘူတာရှေ့ မဟုတ်ဘဲ စူပါမားကတ် နောက်မှာပါ။
+      - ほとんど の 人[ひと] が、 かぎ を かける の を うっかり 忘[わす]れて いました。: Most owners had carelessly forgotten to lock up. | Hampir semua pemilik lengah dan lupa mengunci. | အများစုက အမှတ်တမဲ့ သော့ခတ်ဖို့ မေ့ခဲ့ကြပါတယ်။
       - ¶ 怪[あや]しい 人[ひと] を 見[み]つけて も、 自分[じぶん] で 捕[つか]まえよう と しないで ください。: If you spot someone suspicious, don't try to catch them yourself. | Jika melihat orang mencurigakan, jangan coba menangkap sendiri. | မသင်္ကာသူကို တွေ့ရင်လည်း ကိုယ်တိုင်ဖမ်းဖို့ မကြိုးစားပါနဲ့။
       - 安全[あんぜん] な 場所[ばしょ] から、 すぐ 警察[けいさつ] に 電話[でんわ]して ください。: Phone the police at once from a safe place. | Segera telepon polisi dari tempat aman. | လုံခြုံတဲ့နေရာကနေ ရဲကို ချက်ချင်း ဖုန်းဆက်ပါ။
     questions:
@@ -435,7 +435,7 @@ dialogues:
     title: The fish thief | Pencuri ikan | ငါးသူခိုး
     scene: home
     lines:
-      - (ono) ミン さん、 そんな 顔[かお] を して、 どう した の。: Min, why such a face? | Min, kenapa wajahmu begitu? | မင်းရေ၊ အဲဒီလိုမျက်နှာနဲ့ ဘာဖြစ်တာလဲ။
+      - (ono) ミン さん、 そんな 顔[かお] を して、 どう した の。: Min, why such a face? | Min, kenapa wajahmu begitu? | ကိုမင်းရေ၊ အဲဒီလိုမျက်နှာနဲ့ ဘာဖြစ်တာလဲ။
       - (min) 石川[いしかわ] さん に もらった 魚[さかな] が なくなった んです。: The fish Mr Ishikawa gave me has gone. | Ikan dari Pak Ishikawa hilang. | အီရှိကာဝါဆန်း ပေးတဲ့ငါး ပျောက်သွားလို့ပါ။
       - (ono) どこ に 置[お]いた の。: Where did you put it? | Ditaruh di mana? | ဘယ်မှာ ထားတာလဲ။
       - (min) 冷蔵庫[れいぞうこ] に 入[い]れよう と したら、 電話[でんわ] が 鳴[な]った ので、 玄関[げんかん] に 置[お]きました。: I was about to put it in the fridge when the phone rang, so I left it in the entrance. | Saat hendak dimasukkan ke kulkas, telepon berbunyi, jadi saya taruh di pintu masuk. | ရေခဲသေတ္တာထဲ ထည့်မလို့လုပ်တုန်း ဖုန်းမြည်လို့ အိမ်ဝမှာ ထားလိုက်တယ်။

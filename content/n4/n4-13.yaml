@@ -28,13 +28,13 @@ words:
     - 来週[らいしゅう] ずっと 休[やす]み？ うらやましい なあ。: Off all next week? I'm envious. | Libur sepanjang minggu depan? Aku iri. | နောက်အပတ်လုံး ပိတ်တာလား။ အားကျလိုက်တာ။
   デート:
     - date (romantic) | kencan | ချိန်းတွေ့ခြင်း
-    - 彼女[かのじょ] と 海[うみ] で デートしました。: I had a date with my girlfriend by the sea. | Saya berkencan dengan pacar di pantai. | ကောင်မလေးနဲ့ ပင်လယ်မှာ ချိန်းတွေ့ပါတယ်။
+    - 彼女[かのじょ] と 海[うみ] で デートしました。: I had a date with my girlfriend by the sea. | Saya berkencan dengan pacar di pantai. | ကောင်မလေးနဲ့ ပင်လယ်ကမ်းခြေမှာ ချိန်းတွေ့ပါတယ်။
   誘う:
     - to ask along | mengajak | အဖော်ခေါ်တယ်
     - エマ さん を 映画[えいが] に 誘[さそ]いました。: I asked Emma along to a film. | Saya mengajak Emma menonton film. | အမ်မာကို ရုပ်ရှင်ကြည့်ဖို့ ခေါ်ပါတယ်။
   秘密:
     - secret | rahasia | လျှို့ဝှက်ချက်
-    - 誰[だれ] に も 言[い]わないで。 秘密[ひみつ] だ よ。: Don't tell anyone. It's a secret. | Jangan bilang siapa-siapa. Ini rahasia. | ဘယ်သူ့မှ မပြောနဲ့။ လျှို့ဝှက်ချက်နော်။
+    - 誰[だれ] に も 言[い]わないで。 秘密[ひみつ] だ よ。: Don't tell anyone. It's a secret. | Jangan bilang siapa-siapa. Ini rahasia. | ဘယ်သူ့ကိုမှ မပြောနဲ့။ လျှို့ဝှက်ချက်နော်။
   幸せ:
     - happy (in life) | bahagia | ပျော်ရွှင်ချမ်းမြေ့တဲ့
     - 結婚[けっこん]して、 毎日[まいにち] 幸[しあわ]せ です。: I'm married and happy every day. | Setelah menikah, setiap hari saya bahagia. | အိမ်ထောင်ကျပြီး နေ့တိုင်း ပျော်ရွှင်ပါတယ်။
@@ -82,7 +82,7 @@ words:
     - アニ さん は 性格[せいかく] が 明[あか]るい です。: Ani has a cheerful personality. | Watak Ani ceria. | အာနီက ပျော်တတ်တဲ့ စရိုက် ရှိပါတယ်။
   涙:
     - tears | air mata | မျက်ရည်
-    - 玉[たま]ねぎ を 切[き]ったら、 涙[なみだ] が 出[で]ました。: Cutting onions brought tears. | Air mata keluar saat memotong bawang. | ကြက်သွန်လှီးတော့ မျက်ရည် ထွက်ပါတယ်။
+    - 玉[たま]ねぎ を 切[き]ったら、 涙[なみだ] が 出[で]ました。: Cutting onions brought tears. | Air mata keluar saat memotong bawang bombai. | ကြက်သွန်နီလှီးတော့ မျက်ရည် ထွက်ပါတယ်။
   おとなしい:
     - quiet; docile | pendiam; jinak | အေးဆေးတဲ့
     - この 犬[いぬ] は おとなしい から、 かみません。: This dog is docile and won't bite. | Anjing ini jinak, tidak menggigit. | ဒီခွေးက အေးဆေးလို့ မကိုက်ပါဘူး။
@@ -146,7 +146,7 @@ grammar:
     examples:
       - 二人[ふたり] は けんかした <みたい>。: They seem to have quarrelled. | Kayaknya mereka bertengkar. | နှစ်ယောက် ရန်ဖြစ်ထားပုံပဲ။
       - 今日[きょう] は 夏[なつ] <みたい> だ ね。: It's like summer today. | Hari ini mirip musim panas. | ဒီနေ့ နွေလိုပဲနော်။
-      - 誰[だれ] も いない <みたい> だ よ。: Nobody seems to be in. | Kayaknya tak ada orang. | ဘယ်သူမှ မရှိပုံပဲ။
+      - 誰[だれ] も いない <みたい> だ よ。: Nobody seems to be in. | Kayaknya tak ada orang. | ဘယ်သူမှ ရှိပုံမရဘူး။
     exercises:
       - choose:
           兄[あに] は <子供[こども]> みたい。: My brother is like a child. | Kakakku mirip anak kecil. | အစ်ကိုက ကလေးလိုပဲ။
@@ -159,7 +159,7 @@ grammar:
           引[ひ]いて: Use a plain form. | Pakai bentuk biasa. | ရိုးရိုးပုံစံ သုံးပါ။
           引[ひ]きます: This is polite and not past. | Ini sopan dan bukan lampau. | ဒါက အတိတ် မဟုတ်ပါဘူး။
       - type:
-          彼[かれ] は まだ <知[し]らない> みたい。: He doesn't seem to know yet. | Kayaknya dia belum tahu. | သူ မသိသေးပုံပဲ။
+          彼[かれ] は まだ <知[し]らない> みたい。: He doesn't seem to know yet. | Kayaknya dia belum tahu. | သူ သိပုံမရသေးဘူး။
         from: 知[し]る
         why: Use the plain negative. | Pakai negatif biasa. | ရိုးရိုးအငြင်း သုံးပါ။
       - spot:
@@ -190,7 +190,7 @@ grammar:
           明日[あした] は 暇[ひま] <だ> って。: He says he's free tomorrow. | Katanya besok dia senggang. | မနက်ဖြန် အားတယ်တဲ့။
         wrong:
           な: な goes before nouns. | な sebelum kata benda. | な က နာမ်ရှေ့မှာပါ။
-          に: A quote ends in だ. | Kutipan diakhiri だ. | だ နဲ့ ဆုံးရပါတယ်။
+          に: In a quote, a な-adjective takes だ. | Dalam kutipan, kata sifat な memakai だ. | ကိုးကားစကားထဲမှာ な နာမဝိသေသနနောက် だ လိုက်ပါတယ်။
       - type:
           もう <食[た]べた> って。: She says she has already eaten. | Katanya dia sudah makan. | စားပြီးပြီတဲ့။
         from: 食[た]べる
@@ -373,9 +373,9 @@ grammar:
       right: たぶん 冗談[じょうだん] だろう。
       why: だろう replaces だ. | だろう menggantikan だ. | だろう က だ အစားပါ။
     neighbour:
-      〜かもしれない: This is less sure. | Ini kurang yakin. | ဒါက ပိုမသေချာပါဘူး။
+      〜かもしれない: This is less sure. | Ini kurang yakin. | ဒါက သေချာမှု ပိုနည်းပါတယ်။
     examples:
-      - 母[はは] は きっと 驚[おどろ]く <だろう>。: Mum will surely be amazed. | Ibu pasti akan heran. | အမေ အံ့ဩလိမ့်မယ်။
+      - 母[はは] は きっと 驚[おどろ]く <だろう>。: Mum will surely be amazed. | Ibu pasti akan heran. | အမေ သေချာပေါက် အံ့ဩလိမ့်မယ်။
       - 君[きみ] も 行[い]く <だろう>？: You're going too, right? | Kamu ikut juga, kan? | မင်းလည်း သွားမယ် မဟုတ်လား။
       - どうして 来[こ]ない ん <だろう>。: I wonder why he isn't coming. | Kenapa dia tak datang, ya? | ဘာလို့ မလာတာပါလိမ့်။
     exercises:
@@ -401,10 +401,10 @@ passages:
   ken-sorry:
     title: Ken says sorry | Ken minta maaf | ကဲန် တောင်းပန်တယ်
     lines:
-      - ¶ ミン さん、 昨日[きのう] は ごめん。 楽[たの]しみ に して いた 試合[しあい] に 行[い]けなくて、 がっかりした だろう。: Min, sorry about yesterday. You must have been let down, missing the match you'd looked forward to. | Min, maaf soal kemarin. Pasti kecewa tak bisa ke pertandingan yang dinantikan. | မင်းရေ၊ မနေ့က ဆောရီး။ မျှော်နေတဲ့ပွဲ မသွားရလို့ စိတ်ပျက်မှာပေါ့။
-      - 電車[でんしゃ] が 止[と]まった って 言[い]った けど、 あれ は うそ。 実[じつ]は 寝坊[ねぼう]しちゃった んだ。: I said the train had stopped, but that was a lie. I overslept. | Aku bilang kereta berhenti, tapi itu bohong. Aku kesiangan. | ရထားရပ်တယ်လို့ ပြောတာ လိမ်တာ။ တကယ်က အိပ်ပျော်သွားတာ။
+      - ¶ ミン さん、 昨日[きのう] は ごめん。 楽[たの]しみ に して いた 試合[しあい] に 行[い]けなくて、 がっかりした だろう。: Min, sorry about yesterday. You must have been let down, missing the match you'd looked forward to. | Min, maaf soal kemarin. Pasti kecewa tak bisa ke pertandingan yang dinantikan. | ကိုမင်းရေ၊ မနေ့က ဆောရီး။ မျှော်နေတဲ့ပွဲ မသွားရလို့ စိတ်ပျက်မှာပေါ့။
+      - 電車[でんしゃ] が 止[と]まった って 言[い]った けど、 あれ は うそ。 実[じつ]は 寝坊[ねぼう]しちゃった んだ。: I said the train had stopped, but that was a lie. I overslept. | Aku bilang kereta berhenti, tapi itu bohong. Aku kesiangan. | ရထားရပ်တယ်လို့ ပြောတာ လိမ်တာ။ တကယ်က အိပ်ရာထ နောက်ကျသွားတာ။
       - ¶ 来週[らいしゅう] の チケット は 僕[ぼく] が 買[か]っとく。: I'll get next week's tickets. | Tiket minggu depan biar aku yang beli. | နောက်အပတ် လက်မှတ် ငါ ဝယ်ထားမယ်။
-      - だけど、 一[ひと]つ だけ 頼[たの]みたい。 朝[あさ]、 電話[でんわ] で 起[お]こして くれない？: Just one favour, though. Could you phone to wake me? | Tapi satu permintaan. Bisa bangunkan aku lewat telepon? | ဒါပေမဲ့ တစ်ခုပဲ အကူအညီတောင်းမယ်။ မနက် ဖုန်းနဲ့ နှိုးပေးမလား။
+      - だけど、 一[ひと]つ だけ 頼[たの]みたい。 朝[あさ]、 電話[でんわ] で 起[お]こして くれない？: Just one favour, though. Could you phone in the morning to wake me? | Tapi satu permintaan. Bisa bangunkan aku pagi-pagi lewat telepon? | ဒါပေမဲ့ တစ်ခုပဲ အကူအညီတောင်းမယ်။ မနက် ဖုန်းနဲ့ နှိုးပေးမလား။
     questions:
       - ask: Why did Ken really not come? | Apa sebab sebenarnya Ken tak datang? | ကဲန် တကယ် ဘာလို့ မလာတာလဲ။
         right: 起[お]きられなかった。
@@ -421,7 +421,7 @@ passages:
   sister-secret:
     title: My sister's secret | Rahasia adikku | ညီမရဲ့ လျှို့ဝှက်ချက်
     lines:
-      - ¶ 妹[いもうと] に 彼氏[かれし] が できた。 もう 一年[いちねん] 付[つ]き合[あ]ってる みたい だ。: My sister has a boyfriend. It seems they've been together a year. | Adikku punya pacar. Kayaknya sudah setahun. | ညီမ ရည်းစားရနေပြီ။ တွဲတာ တစ်နှစ် ရှိပုံပဲ။
+      - ¶ 妹[いもうと] に 彼氏[かれし] が できた。 もう 一年[いちねん] 付[つ]き合[あ]ってる みたい だ。: My sister has a boyfriend. It seems they've been together a year. | Adikku punya pacar. Kayaknya sudah setahun berpacaran. | ညီမ ရည်းစားရနေပြီ။ တွဲတာ တစ်နှစ် ရှိပုံပဲ။
       - 母[はは] も 兄[あに] も 知[し]って いた のに、 わたし だけ 知[し]らなかった。: Mum and my brother knew, and only I didn't. | Ibu dan Kakak tahu, hanya aku yang tidak. | အမေရော အစ်ကိုရော သိပြီး ကျွန်မပဲ မသိတာ။
       - 悔[くや]しくて、 ゆうべ 電話[でんわ] で けんかしちゃった。: It stung, and we quarrelled on the phone last night. | Aku kesal, dan semalam kami bertengkar di telepon. | မခံချင်လို့ မနေ့ညက ဖုန်းထဲ ရန်ဖြစ်မိတယ်။
       - ¶ 今朝[けさ]、 「大切[たいせつ] な 話[はなし] だ から、 会[あ]って 言[い]いたかった」 と メール が 来[き]た。: This morning she wrote, “It's important, so I wanted to tell you in person.” | Tadi pagi ia menulis, “Ini penting, jadi ingin kusampaikan langsung.” | ဒီမနက် “အရေးကြီးလို့ လူချင်းတွေ့ပြီး ပြောချင်တာ” လို့ စာလာတယ်။
@@ -446,7 +446,7 @@ dialogues:
     lines:
       - (ani) そんなに うれしそう な 顔[かお] を して、 どこ へ 行[い]く の？: Where are you off to, looking so pleased? | Mau ke mana dengan wajah sesenang itu? | အဲဒီလောက် ပျော်နေတာ ဘယ်သွားမလို့လဲ။
       - (min) 海[うみ]。 昨日[きのう] 誘[さそ]われた んだ。: The sea. I was asked yesterday. | Ke laut. Kemarin diajak. | ပင်လယ်။ မနေ့က ခေါ်ထားလို့။
-      - (ani) デート な の？ うらやましい。 どんな 人[ひと]？: A date? I'm envious. Who with? | Kencan? Aku iri. Orangnya bagaimana? | ချိန်းတွေ့တာလား။ အားကျလိုက်တာ။ ဘယ်လိုလူလဲ။
+      - (ani) デート な の？ うらやましい。 どんな 人[ひと]？: A date? I'm envious. What are they like? | Kencan? Aku iri. Orangnya bagaimana? | ချိန်းတွေ့တာလား။ အားကျလိုက်တာ။ ဘယ်လိုလူလဲ။
       - (min) 厳[きび]しい けど、 心[こころ] は 優[やさ]しい よ。 べんとう も 作[つく]っとく って。: Strict but kind-hearted, and promised to make lunch too. | Tegas tapi baik hati. Katanya mau menyiapkan bekal. | တင်းကျပ်ပေမဲ့ စိတ်ကောင်းရှိတယ်။ ထမင်းဘူးလည်း လုပ်ထားမယ်တဲ့။
       - (ani) すてき。 わたし も 知[し]ってる 人[ひと]？: Lovely. Someone I know? | Manisnya. Aku kenal? | ကောင်းလိုက်တာ။ ငါသိတဲ့သူလား။
       - (min) うん、 石川[いしかわ] さん。 釣[つ]り だ よ。 あ、 もう 行[い]かなきゃ。: Yes, Mr Ishikawa. We're going fishing. Oh, got to go. | Ya, Pak Ishikawa. Memancing. Ah, aku harus pergi. | အင်း၊ အီရှိကာဝါဆန်း။ ငါးမျှားမှာ။ သွားမှ ဖြစ်တော့မယ်။

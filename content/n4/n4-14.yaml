@@ -34,7 +34,7 @@ words:
     - インドネシア の 歌[うた] と 踊[おど]り を 習[なら]いました。: I learnt Indonesian songs and dances. | Saya belajar lagu dan tarian Indonesia. | အင်ဒိုနီးရှား သီချင်းနဲ့ အက သင်ခဲ့ပါတယ်။
   楽しむ:
     - to enjoy | menikmati | ပျော်ပျော် ခံစားတယ်
-    - 旅行[りょこう] を ゆっくり 楽[たの]しんで ください。: Relax and enjoy your trip. | Nikmatilah perjalanan Anda dengan santai. | ခရီးကို အေးအေးဆေးဆေး ပျော်ခဲ့ပါ။
+    - 旅行[りょこう] を ゆっくり 楽[たの]しんで ください。: Relax and enjoy your trip. | Nikmatilah perjalanan Anda dengan santai. | ခရီးမှာ အေးအေးဆေးဆေး ပျော်ခဲ့ပါ။
   正月:
     - New Year | Tahun Baru | နှစ်သစ်ကူး
     - 正月[しょうがつ] は 一月[いちがつ] 三日[みっか] まで 休[やす]み です。: At New Year we are off until 3 January. | Tahun Baru libur sampai 3 Januari. | နှစ်သစ်ကူးမှာ ဇန်နဝါရီ သုံးရက်အထိ ပိတ်ပါတယ်။
@@ -55,7 +55,7 @@ words:
     - 娘[むすめ] が 人形[にんぎょう] の 髪[かみ] を 切[き]って しまいました。: My daughter went and cut her doll's hair. | Putri saya memotong rambut bonekanya. | သမီးက အရုပ်ရဲ့ ဆံပင်ကို ညှပ်ပစ်လိုက်ပါတယ်။
   大きな:
     - big (before a noun) | besar (penerang benda) | ကြီးမားတဲ့ (နာမ်ရှေ့)
-    - 聞[き]こえない ので、 大[おお]きな 声[こえ] で お願[ねが]いします。: I can't hear, so use a big voice, please. | Tidak terdengar, tolong dengan suara keras. | မကြားရလို့ အသံကျယ်ကျယ်နဲ့ ပြောပေးပါ။
+    - 聞[き]こえない ので、 大[おお]きな 声[こえ] で お願[ねが]いします。: I can't hear, so please speak up. | Tidak terdengar, tolong dengan suara keras. | မကြားရလို့ အသံကျယ်ကျယ်နဲ့ ပြောပေးပါ။
   見物:
     - sightseeing; watching | melihat-lihat | လည်ပတ်ကြည့်ရှုခြင်း
     - バス で 東京[とうきょう] の 町[まち] を 見物[けんぶつ]しました。: We saw the sights of Tokyo by bus. | Kami melihat-lihat kota Tokyo naik bus. | ဘတ်စ်ကားနဲ့ တိုကျိုမြို့ကို လည်ပတ်ကြည့်ခဲ့ပါတယ်။
@@ -116,7 +116,7 @@ kanji:
     - To <stop> at that <one> white line is <correct>. | <Berhenti> tepat di <satu> garis putih itu <benar>. | မျဉ်း <တစ်> ကြောင်းရှေ့မှာ <ရပ်> တာ <မှန်> ပါတယ်။
   開:
     - open | buka | ဖွင့်
-    - Lift the <gate bar> and the <gate> swings <open>. | Angkat <palang pintu> dari <gerbang>, lalu <buka>. | <ဂိတ်တံခါး> က <တံခါးကျင်> ကို မပြီး <ဖွင့်> ပါ။
+    - Lift the <gate bar> and the <gate> swings <open>. | Angkat <palang pintu> dari <gerbang>, lalu <buka>. | <ဂိတ်တံခါး> က <တံခါးကျင်> ကို ပင့်ပြီး <ဖွင့်> ပါ။
   広:
     - wide | luas | ကျယ်
     - With just one <triangle> of a tent inside, the <shed> looks <wide>. | Hanya berisi satu tenda <segitiga>, <pondok> itu tampak <luas>. | <တြိဂံ> တဲလေး တစ်လုံးပဲ ရှိလို့ <အဖီ> က <ကျယ်> နေပါတယ်။
@@ -125,7 +125,7 @@ kanji:
     - <Food> for the visiting <official> is served in the great <hall>. | <Makanan> untuk <pejabat> dihidangkan di <gedung>. | <အရာရှိ> အတွက် <အစာ> ကို ပြင်ထားတဲ့ <ခန်းမ> ပါ။
   教:
     - teach | ajar | သင်ပေး
-    - Grandfather taps his <cane> on the words <filial duty>, the thing he most wants to <teach>. | Kakek menunjuk kata <bakti> dengan <rotan>, begitulah cara dia memberi <ajar>. | အဘိုးက <ကြိမ်လုံး> ကိုင်ပြီး <မိဘကျေးဇူးဆပ်> ဖို့ <သင်ပေး> ပါတယ်။
+    - Grandfather taps his <cane> on the words <filial duty>, the thing he most wants to <teach>. | Kakek menunjuk kata <bakti> dengan <rotan>, itulah bahan <ajar> kesayangannya. | အဘိုးက <ကြိမ်လုံး> ကိုင်ပြီး <မိဘကျေးဇူးဆပ်> ဖို့ <သင်ပေး> ပါတယ်။
   度:
     - degree | derajat | ဒီဂရီ
     - The thermometer in the <shed> says <twenty> <again>, to the <degree>. | Termometer di <pondok> menunjukkan <dua puluh> <lagi>, tak berubah satu <derajat>. | <အဖီ> ထဲမှာ <နောက်တစ်ခါ> တိုင်းလည်း <နှစ်ဆယ်> <ဒီဂရီ> ပါပဲ။
@@ -332,7 +332,7 @@ grammar:
     neighbour:
       〜と 〜: This lists without stressing “both”. | Ini menyebut tanpa menekankan “keduanya”. | ဒါက ရိုးရိုး စာရင်းပြတာပါ။
     examples:
-      - 大人[おとな] <も> 子供[こども] <も> 参加[さんか]できます。: Both adults and children can take part. | Baik dewasa maupun anak boleh ikut. | လူကြီးရော ကလေးရော ပါဝင်နိုင်ပါတယ်။
+      - 大人[おとな] <も> 子供[こども] <も> 参加[さんか]できます。: Both adults and children can take part. | Baik orang dewasa maupun anak-anak boleh ikut. | လူကြီးရော ကလေးရော ပါဝင်နိုင်ပါတယ်။
       - 私[わたし] は お酒[さけ] <も> コーヒー <も> 飲[の]みません。: I drink neither alcohol nor coffee. | Saya tidak minum alkohol maupun kopi. | အရက်ရော ကော်ဖီရော မသောက်ပါဘူး။
       - 祭[まつ]り の 日[ひ] は 電車[でんしゃ] <も> バス <も> 混[こ]みます。: On festival day both trains and buses are crowded. | Pada hari festival kereta maupun bus penuh. | ပွဲနေ့မှာ ရထားရော ကားရော ကျပ်ပါတယ်။
     exercises:
@@ -379,9 +379,9 @@ passages:
     title: Ani's festival diary | Catatan festival Ani | အာနီရဲ့ ပွဲတော် ဒိုင်ယာရီ
     lines:
       - ¶ 今日[きょう]、 さくらホーム の 庭[にわ] で 小[ちい]さな 祭[まつ]り が 開[ひら]かれた。: A small festival was held in the garden of Sakura Home today. | Hari ini festival kecil digelar di halaman Panti Sakura. | ဒီနေ့ ဆာကူရာရိပ်သာ ခြံထဲမှာ ပွဲလေး လုပ်ပါတယ်။
-      - 青木[あおき] さん は 「うるさい の は 嫌[きら]い だ」 と 言[い]って、 部屋[へや] に いた。: Mr Aoki said he hated noise and stayed in his room. | Pak Aoki bilang benci keramaian dan tinggal di kamar. | ဦးအာအိုကိက ဆူတာ မကြိုက်ဘူးဆိုပြီး အခန်းထဲ နေပါတယ်။
+      - 青木[あおき] さん は 「うるさい の は 嫌[きら]い だ」 と 言[い]って、 部屋[へや] に いた。: Mr Aoki said he hated noise and stayed in his room. | Pak Aoki bilang benci keramaian dan tinggal di kamar. | ဦးအာအိုကိက ဆူညံတာ မကြိုက်ဘူးဆိုပြီး အခန်းထဲ နေပါတယ်။
       - ¶ でも、 森[もり] さん が 古[ふる]い 山[やま] の 歌[うた] を 歌[うた]い始[はじ]める と、 とうとう 庭[にわ] に 出[で]て きた。: But when Ms Mori began an old mountain song, he finally came out. | Namun saat Bu Mori mulai menyanyikan lagu gunung lama, akhirnya ia keluar. | ဒါပေမဲ့ ဒေါ်မိုရိ တောင်သီချင်းဟောင်း စဆိုတော့ အဆုံးမှာ ထွက်လာပါတယ်။
-      - そして、 車[くるま]いす に 座[すわ]った まま、 手[て] だけ で 踊[おど]り出[だ]した。: Then, still in his wheelchair, he broke into a dance with just his hands. | Lalu, tetap di kursi roda, ia tiba-tiba menari dengan tangan saja. | ပြီးတော့ ဘီးတပ်ကုလားထိုင်ပေါ်ကပဲ လက်နဲ့ ထကပါတယ်။
+      - そして、 車[くるま]いす に 座[すわ]った まま、 手[て] だけ で 踊[おど]り出[だ]した。: Then, still in his wheelchair, he broke into a dance with just his hands. | Lalu, tetap di kursi roda, ia tiba-tiba menari dengan tangan saja. | ပြီးတော့ ဘီးတပ်ကုလားထိုင်ပေါ်ကပဲ လက်ချည်းနဲ့ ရုတ်တရက် စကပါတယ်။
       - まるで 子供[こども] の ような 顔[かお] で、 最後[さいご] まで 踊[おど]り続[つづ]けた。: With a face just like a child's, he kept dancing to the end. | Dengan wajah bagaikan anak kecil, ia terus menari sampai akhir. | ကလေးလို မျက်နှာနဲ့ အဆုံးထိ ဆက်ကပါတယ်။
     questions:
       - ask: What brought Mr Aoki outside? | Apa yang membuat Pak Aoki keluar? | ဦးအာအိုကိ ဘာကြောင့် ထွက်လာတာလဲ။
@@ -401,7 +401,7 @@ dialogues:
     title: A borrowed yukata | Yukata pinjaman | ငှားဝတ်တဲ့ ယူကာတာ
     scene: home
     lines:
-      - (ono) ミン さん、 浴衣[ゆかた] は 着[き]終[お]わりました か。: Min, have you finished putting on the yukata? | Min, sudah selesai memakai yukata? | မင်းရေ၊ ယူကာတာ ဝတ်ပြီးပြီလား။
+      - (ono) ミン さん、 浴衣[ゆかた] は 着[き]終[お]わりました か。: Min, have you finished putting on the yukata? | Min, sudah selesai memakai yukata? | ကိုမင်းရေ၊ ယူကာတာ ဝတ်ပြီးပြီလား။
       - (min) はい。 着物[きもの] の ような 服[ふく] です が、 軽[かる]い です ね。: Yes. It's like a kimono, but light. | Sudah. Seperti kimono, tapi ringan, ya. | ဟုတ်ကဲ့။ ကီမိုနိုလိုပေမဲ့ ပေါ့တယ်နော်။
       - (ono) 夫[おっと] の 浴衣[ゆかた] です。 三十年[さんじゅうねん] 前[まえ] に 京都[きょうと] で 作[つく]られた んです よ。: It's my husband's. It was made in Kyoto thirty years ago. | Punya suami saya. Dibuat di Kyoto tiga puluh tahun lalu. | ခင်ပွန်းရဲ့ဟာပါ။ လွန်ခဲ့တဲ့ နှစ်သုံးဆယ်က ကျိုတိုမှာ ချုပ်တာလေ။
       - (min) 特別[とくべつ] な 浴衣[ゆかた] です ね。 色[いろ] も 形[かたち] も 美[うつく]しい です。: It's special, then. Both colour and shape are beautiful. | Yukata istimewa, ya. Warna maupun bentuknya indah. | ထူးခြားတာပဲ။ အရောင်ရော ပုံရော လှပါတယ်။
@@ -409,9 +409,9 @@ dialogues:
       - (min) えっ、 また 最初[さいしょ] から です か。 花火[はなび] が 始[はじ]まって しまいます！: What, from the beginning again? The fireworks will start! | Hah, dari awal lagi? Kembang apinya keburu mulai! | ဟင်၊ အစက ပြန်စရမှာလား။ မီးပန်း စတော့မယ်။
     questions:
       - ask: Whose yukata is it? | Yukata itu milik siapa? | ဘယ်သူ့ ယူကာတာလဲ။
-        right: Ono's husband's | Suami Bu Ono | ဒေါ်အိုနိုရဲ့ ခင်ပွန်း
+        right: Mrs Ono's husband's | Suami Bu Ono | ဒေါ်အိုနိုရဲ့ ခင်ပွန်း
         wrong:
-          - Ono's grandson's | Cucu Bu Ono | ဒေါ်အိုနိုရဲ့ မြေး
+          - Mrs Ono's grandson's | Cucu Bu Ono | ဒေါ်အိုနိုရဲ့ မြေး
           - Min's father's | Ayah Min | မင်းဆန်းရဲ့ အဖေ
         evidence: 3
       - ask: What must Min do? | Apa yang harus Min lakukan? | မင်းဆန်း ဘာလုပ်ရမလဲ။
