@@ -31,7 +31,7 @@ words:
     - 電話[でんわ] または メール で 連絡[れんらく]して ください。: Please contact us by phone or email. | Hubungi kami lewat telepon atau surel. | ဖုန်း သို့မဟုတ် အီးမေးလ်နဲ့ ဆက်သွယ်ပါ။
   給料:
     - salary; pay | gaji | လစာ
-    - 今日[きょう]、 会社[かいしゃ] から 初[はじ]めて 給料[きゅうりょう] を もらいました。: Today I got my first pay from the company. | Hari ini saya pertama kali menerima gaji dari perusahaan. | ဒီနေ့ ကုမ္ပဏီက ပထမဆုံး လစာ ရပါတယ်။
+    - 今日[きょう]、 会社[かいしゃ] から 初[はじ]めて 給料[きゅうりょう] を もらいました。: Today I got my first pay from the company. | Hari ini saya pertama kali menerima gaji dari perusahaan. | ဒီနေ့ ကုမ္ပဏီဆီက ပထမဆုံး လစာ ရပါတယ်။
   確かめる:
     - to make sure | memastikan | သေချာအောင် စစ်တယ်
     - 番号[ばんごう] が 正[ただ]しい かどうか 確[たし]かめます。: I'll make sure the number is right. | Saya akan memastikan nomornya benar. | နံပါတ် မှန်မမှန် စစ်ပါမယ်။
@@ -67,7 +67,7 @@ words:
     - 交番[こうばん] で 道[みち] を 尋[たず]ねました。: I asked the way at the police box. | Saya menanyakan jalan di pos polisi. | ရဲကင်းမှာ လမ်း မေးခဲ့ပါတယ်။
   暗証番号:
     - PIN | nomor PIN | လျှို့ဝှက်နံပါတ်
-    - カード の 暗証番号[あんしょうばんごう] は 誰[だれ] にも 教[おし]えません。: I tell nobody my card's PIN. | PIN kartu tidak saya beri tahu siapa pun. | ကတ်ရဲ့ လျှို့ဝှက်နံပါတ်ကို ဘယ်သူ့ကိုမှ မပြောပါဘူး။
+    - カード の 暗証番号[あんしょうばんごう] は 誰[だれ] にも 教[おし]えません。: I tell nobody my card's PIN. | PIN kartu tidak saya beritahukan kepada siapa pun. | ကတ်ရဲ့ လျှို့ဝှက်နံပါတ်ကို ဘယ်သူ့ကိုမှ မပြောပါဘူး။
   利用:
     - use (of a service) | pemanfaatan | အသုံးပြုခြင်း
     - この 駐車場[ちゅうしゃじょう] は 夜[よる] も 利用[りよう]できます。: This car park can be used at night too. | Tempat parkir ini bisa digunakan malam hari juga. | ဒီကားရပ်နားကွင်းကို ညလည်း သုံးနိုင်ပါတယ်။
@@ -244,7 +244,7 @@ grammar:
       - choose:
           住所[じゅうしょ] を <変[か]える> 必要[ひつよう] が あります。: You need to change your address. | Anda perlu mengubah alamat. | လိပ်စာ ပြောင်းဖို့ လိုပါတယ်။
         wrong:
-          変[か]えて: The て-form cannot describe a noun. | Bentuk て tidak menerangkan kata benda. | て ပုံစံက နာမ်ကို မအထူးပြုပါဘူး။
+          変[か]えて: The て-form cannot describe a noun. | Bentuk て tidak menerangkan kata benda. | て ပုံစံက နာမ်ကို အထူးမပြုပါဘူး။
           変[か]えます: Use a plain form before a noun. | Pakai bentuk biasa sebelum kata benda. | နာမ်ရှေ့မှာ ရိုးရိုးပုံစံ သုံးပါ။
       - choose:
           急[いそ]ぐ <必要[ひつよう]> は ありません。: There is no need to hurry. | Tidak perlu terburu-buru. | လောဖို့ မလိုပါဘူး။
@@ -332,7 +332,7 @@ grammar:
     examples:
       - どの 窓口[まどぐち] へ <行[い]けば いい> です か。: Which window should I go to? | Saya harus ke loket mana? | ဘယ်ကောင်တာကို သွားရမလဲ။
       - 名前[なまえ] だけ <記入[きにゅう]すれば いい> です。: You only need to fill in your name. | Cukup isi nama saja. | နာမည်ပဲ ဖြည့်ရင် ရပါပြီ။
-      - 分[わ]からない 時[とき] は 受付[うけつけ] で <尋[たず]ねれば いい> です よ。: If you are unsure, just ask at reception. | Kalau tidak paham, tanya saja di resepsionis. | မသိရင် ဧည့်ကြိုမှာ မေးရင် ရပါတယ်။
+      - 分[わ]からない 時[とき] は 受付[うけつけ] で <尋[たず]ねれば いい> です よ。: If you are unsure, just ask at reception. | Kalau tidak paham, tanya saja di resepsionis. | မသိတဲ့အခါ ဧည့်ကြိုကောင်တာမှာ မေးရင် ရပါတယ်။
     exercises:
       - choose:
           いくら <払[はら]えば> いい です か。: How much should I pay? | Berapa yang harus saya bayar? | ဘယ်လောက် ပေးရမလဲ။
@@ -407,7 +407,7 @@ passages:
           - 給料[きゅうりょう] の 日[ひ] に 取[と]り に 行[い]く
         evidence: 7
   passport-trip:
-    title: Min's trip to the embassy | Min ke kedutaan | မင်းဆန်း သံရုံးသွားခြင်း
+    title: Min's trip to the embassy | Min ke kedutaan | ကိုမင်း သံရုံးသွားခြင်း
     lines:
       - ¶ ビザ の 書類[しょるい] に 記入[きにゅう]して いる 時[とき]、 パスポート の 期限[きげん] が もうすぐ 切[き]れる こと に 気[き]がついた。: Filling in my visa papers, I noticed my passport would soon expire. | Saat mengisi dokumen visa, saya sadar paspor hampir habis masa berlakunya. | ဗီဇာစာရွက် ဖြည့်ရင်း နိုင်ငံကူးလက်မှတ် သက်တမ်းကုန်တော့မှာကို သတိထားမိပါတယ်။
       - 大使館[たいしかん] は 東京都[とうきょうと] に ある ので、 仕事[しごと] を 休[やす]まない と いけない。: The embassy is in Tokyo, so I have to take time off. | Kedutaan ada di Tokyo, jadi saya harus libur kerja. | သံရုံးက တိုကျိုမှာမို့ အလုပ်နားမှ ဖြစ်ပါမယ်။
@@ -415,7 +415,7 @@ passages:
       - 行[い]く の に 三時間[さんじかん] かかった が、 手続[てつづ]き は 三十分[さんじゅっぷん] で 済[す]んだ。: Getting there took three hours, but the procedure took thirty minutes. | Perjalanannya tiga jam, tetapi urusannya selesai dalam tiga puluh menit. | သွားဖို့ သုံးနာရီ ကြာပေမဲ့ ကိစ္စက မိနစ်သုံးဆယ်နဲ့ ပြီးပါတယ်။
       - 窓口[まどぐち] の 人[ひと] は 母[はは] と 同[おな]じ 村[むら] の 人[ひと] で、 びっくりした。: To my surprise, the clerk was from my mother's village. | Saya kaget, petugas loketnya sedesa dengan Ibu. | ကောင်တာကလူက အမေနဲ့ တစ်ရွာတည်းသား ဖြစ်နေလို့ အံ့ဩသွားပါတယ်။
     questions:
-      - ask: Why did Min go to the embassy? | Mengapa Min ke kedutaan? | မင်းဆန်း ဘာလို့ သံရုံး သွားတာလဲ။
+      - ask: Why did Min go to the embassy? | Mengapa Min ke kedutaan? | ကိုမင်း ဘာလို့ သံရုံး သွားတာလဲ။
         right: パスポート が もうすぐ 切[き]れる から
         wrong:
           - ビザ の 書類[しょるい] を なくした から
@@ -460,7 +460,7 @@ dialogues:
       - (emma) ケン さん、 この 紙[かみ] について 聞[き]いて も いい？: Ken, can I ask about this paper? | Ken, boleh tanya tentang kertas ini? | ကဲန်၊ ဒီစာရွက်အကြောင်း မေးလို့ ရမလား။
       - (ken) 電気代[でんきだい] です ね。 あ、 今日[きょう] 払[はら]わなくて は いけません よ。: It's your electricity bill. Oh, you must pay it today. | Tagihan listrik. Ah, wajib dibayar hari ini. | မီတာခပဲ။ ဟာ၊ ဒီနေ့ ဆောင်ရမှာနော်။
       - (emma) えっ、 銀行[ぎんこう] は もう 閉[し]まって いる よ。 どう すれば いい？: What? The bank's already shut. What should I do? | Hah, bank sudah tutup. Harus bagaimana? | ဟင်၊ ဘဏ် ပိတ်သွားပြီ။ ဘယ်လို လုပ်ရမလဲ။
-      - (ken) この レジ で 払[はら]えば いい んです。 現金[げんきん] だけ です けど。: Just pay at this till. Cash only, though. | Bayar saja di kasir ini. Tapi hanya tunai. | ဒီကောင်တာမှာ ဆောင်ရင် ရပါတယ်။ ငွေသားပဲ ရတာတော့ ရှိတယ်။
+      - (ken) この レジ で 払[はら]えば いい んです。 現金[げんきん] だけ です けど。: Just pay at this till. Cash only, though. | Bayar saja di kasir ini. Tapi hanya tunai. | ဒီကောင်တာမှာ ဆောင်ရင် ရပါတယ်။ ဒါပေမဲ့ ငွေသားပဲ ရပါတယ်။
       - (emma) じゃあ、 あそこ の 機械[きかい] で 下[お]ろして くる。 詳[くわ]しい ね。: Then I'll get cash from that machine first. You know a lot. | Kalau begitu aku tarik uang dulu di mesin itu. Kamu paham betul, ya. | ဒါဆို ဟိုစက်မှာ အရင် ထုတ်လိုက်မယ်။ နှံ့စပ်တယ်နော်။
       - (ken) 店員[てんいん] として 知[し]って いる だけ です。 あっ、 僕[ぼく] も 払[はら]わない と！: I only know it as a shop assistant. Oh, I have to pay mine too! | Saya tahu sebagai pegawai toko saja. Ah, saya juga harus bayar! | ဆိုင်ဝန်ထမ်းအနေနဲ့ သိတာပါ။ ဟာ၊ ကျွန်တော်လည်း ဆောင်ရဦးမယ်။
     questions:

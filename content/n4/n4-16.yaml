@@ -34,13 +34,13 @@ words:
     - 先月[せんげつ]、 姉[あね] に 赤[あか]ちゃん が 生[う]まれました。: My sister had a baby last month. | Bulan lalu bayi kakak saya lahir. | ပြီးခဲ့တဲ့လက အစ်မ ကလေး မွေးပါတယ်။
   似る:
     - to resemble | mirip | ဆင်တူတယ်
-    - 弟[おとうと] は 声[こえ] が 父[ちち] に 似[に]て います。: My brother's voice resembles our father's. | Suara adik saya mirip Ayah. | မောင်လေးက အသံ အဖေနဲ့ တူပါတယ်။
+    - 弟[おとうと] は 声[こえ] が 父[ちち] に 似[に]て います。: My brother's voice resembles our father's. | Suara adik saya mirip Ayah. | မောင်လေးရဲ့ အသံက အဖေ့အသံနဲ့ တူပါတယ်။
   田舎:
     - countryside; home town | pedesaan; kampung | ကျေးလက်; ဇာတိ
     - 東京[とうきょう] より 静[しず]か な 田舎[いなか] に 住[す]みたい です。: I'd rather live in the quiet countryside than in Tokyo. | Saya lebih ingin tinggal di desa yang tenang daripada di Tokyo. | တိုကျိုထက် တိတ်ဆိတ်တဲ့ ကျေးလက်မှာ နေချင်ပါတယ်။
   家事:
     - housework | pekerjaan rumah tangga | အိမ်မှုကိစ္စ
-    - 掃除[そうじ] や 洗濯[せんたく] など の 家事[かじ] は 夫[おっと] が します。: My husband does housework like cleaning and washing. | Pekerjaan rumah seperti menyapu dan mencuci dikerjakan suami. | သန့်ရှင်းရေး၊ အဝတ်လျှော် စတဲ့ အိမ်မှုကိစ္စကို ခင်ပွန်းက လုပ်ပါတယ်။
+    - 掃除[そうじ] や 洗濯[せんたく] など の 家事[かじ] は 夫[おっと] が します。: My husband does housework like cleaning and washing. | Pekerjaan rumah seperti bersih-bersih dan mencuci dikerjakan suami. | သန့်ရှင်းရေး၊ အဝတ်လျှော် စတဲ့ အိမ်မှုကိစ္စကို ခင်ပွန်းက လုပ်ပါတယ်။
   ちっとも:
     - not a bit (spoken) | sama sekali tidak (lisan) | စိုးစဉ်းမျှ (မ…)
     - この 映画[えいが] は ちっとも 怖[こわ]くない よ。: This film isn't a bit scary. | Film ini sama sekali tidak seram, kok. | ဒီရုပ်ရှင်က နည်းနည်းမှ ကြောက်စရာ မကောင်းပါဘူး။
@@ -100,7 +100,7 @@ words:
     - 飼[か]って いた 鳥[とり] が 死[し]んで、 泣[な]きました。: I cried when my pet bird died. | Saya menangis karena burung peliharaan saya mati. | မွေးထားတဲ့ ငှက် သေလို့ ငိုခဲ့ပါတယ်။
   小説:
     - novel | novel | ဝတ္ထု
-    - 図書館[としょかん] で 長[なが]い 小説[しょうせつ] を 借[か]りました。: I borrowed a long novel from the library. | Saya meminjam novel panjang di perpustakaan. | စာကြည့်တိုက်က ဝတ္ထုရှည် ငှားခဲ့ပါတယ်။
+    - 図書館[としょかん] で 長[なが]い 小説[しょうせつ] を 借[か]りました。: I borrowed a long novel from the library. | Saya meminjam novel panjang di perpustakaan. | စာကြည့်တိုက်ကနေ ဝတ္ထုရှည် ငှားခဲ့ပါတယ်။
   我慢:
     - putting up with | menahan diri | သည်းခံခြင်း
     - 痛[いた]い 時[とき] は 我慢[がまん]しないで ください。: If it hurts, don't just put up with it. | Kalau sakit, jangan ditahan. | နာရင် အောင့်မခံပါနဲ့။
@@ -142,7 +142,7 @@ grammar:
       right: 子供[こども] に 本[ほん] を 読[よ]ませます。
       why: One verb cannot take を twice. | Satu kata kerja tidak memakai を dua kali. | ကြိယာတစ်ခုမှာ を နှစ်ခါ မသုံးရပါဘူး။
     neighbour:
-      〜て もらう: Use this when a senior does something at your request. | Pakai ini jika atasan melakukan permintaan Anda. | လူကြီးက ကိုယ်တောင်းဆိုတာ လုပ်ပေးရင် ဒါကို သုံးပါ။
+      〜て もらう: Use this when a senior does something at your request. | Pakai ini jika atasan memenuhi permintaan Anda. | လူကြီးက ကိုယ်တောင်းဆိုတာ လုပ်ပေးရင် ဒါကို သုံးပါ။
     slip: verb-group
     examples:
       - 親[おや] は 子供[こども] に 野菜[やさい] を <食[た]べさせます>。: Parents make their children eat vegetables. | Orang tua menyuruh anaknya makan sayur. | မိဘက ကလေးကို ဟင်းသီးဟင်းရွက် စားခိုင်းပါတယ်။
@@ -415,7 +415,7 @@ dialogues:
       - (ani) 青木[あおき] さん、 昔[むかし] の 写真[しゃしん] です か。: Is that an old photo, Mr Aoki? | Pak Aoki, itu foto lama? | ဦးအာအိုကိ၊ အရင်က ဓာတ်ပုံလား။
       - (aoki) うん。 小学校[しょうがっこう] の 頃[ころ] だ。 懐[なつ]かしい なあ。: Yes, from primary school. It takes me back. | Ya, waktu SD. Jadi terkenang. | အင်း။ မူလတန်းတုန်းကပေါ့။ လွမ်းလိုက်တာ။
       - (ani) その 頃[ころ] から 山[やま] が 好[す]き だった んです か。: Did you love mountains even then? | Sejak itu sudah suka gunung? | အဲဒီတုန်းကတည်းက တောင်ကို ကြိုက်တာလား။
-      - (aoki) ちっとも。 父[ちち] に 重[おも]い 水[みず] を 運[はこ]ばされて、 泣[な]いて ばかり いた よ。: Not a bit. Father made me carry heavy water and I did nothing but cry. | Sama sekali tidak. Disuruh Ayah mengangkut air yang berat, saya menangis melulu. | လုံးဝပဲ။ အဖေက ရေအလေးကြီး သယ်ခိုင်းလို့ ငိုပဲ ငိုနေတာ။
+      - (aoki) ちっとも。 父[ちち] に 重[おも]い 水[みず] を 運[はこ]ばされて、 泣[な]いて ばかり いた よ。: Not a bit. Father made me carry heavy water and I did nothing but cry. | Sama sekali tidak. Disuruh Ayah mengangkut air yang berat, saya menangis melulu. | လုံးဝ မကြိုက်ဘူး။ အဖေက ရေအလေးကြီး သယ်ခိုင်းလို့ ငိုပဲ ငိုနေတာ။
       - (ani) じゃあ、 どうして 好[す]き に なった んです か。: Then why did you come to like them? | Lalu kenapa jadi suka? | ဒါဆို ဘာလို့ ကြိုက်သွားတာလဲ။
       - (aoki) 上[うえ] に 着[つ]く と、 父[ちち] が チョコレート を 食[た]べさせて くれた んだ。: At the top, he'd let me eat chocolate. | Sampai di atas, Ayah membolehkan saya makan cokelat. | အပေါ်ရောက်ရင် အဖေက ချောကလက် စားခွင့်ပေးတာလေ။
       - (ani) じゃあ、 今日[きょう] の 散歩[さんぽ] にも 持[も]っていきましょう。: Then let's take some on today's walk too. | Kalau begitu, kita bawa juga saat jalan-jalan hari ini. | ဒါဆို ဒီနေ့ လမ်းလျှောက်ရင်လည်း ယူသွားကြရအောင်။

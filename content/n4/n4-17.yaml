@@ -43,7 +43,7 @@ words:
     - 窓[まど] から 小[ちい]さな 虫[むし] が 入[はい]って きました。: A little insect came in through the window. | Serangga kecil masuk dari jendela. | ပြတင်းပေါက်ကနေ ပိုးကောင်လေး ဝင်လာပါတယ်။
   まぶしい:
     - dazzling | silau | မျက်စိကျိန်းတဲ့
-    - 太陽[たいよう] が まぶしくて、 目[め] が 開[あ]けられません。: The sun is so dazzling that I can't open my eyes. | Matahari silau, mata tak bisa dibuka. | နေရောင် စူးလို့ မျက်စိ မဖွင့်နိုင်ပါဘူး။
+    - 太陽[たいよう] が まぶしくて、 目[め] が 開[あ]けられません。: The sun is so dazzling that I can't open my eyes. | Matahari menyilaukan, mata tak bisa dibuka. | နေရောင် စူးလို့ မျက်စိ မဖွင့်နိုင်ပါဘူး။
   朝日:
     - morning sun | matahari pagi | မနက်ခင်း နေရောင်
     - 東[ひがし] の 窓[まど] から 朝日[あさひ] が 入[はい]ります。: The morning sun comes in at the east window. | Matahari pagi masuk dari jendela timur. | အရှေ့ပြတင်းပေါက်က မနက်ခင်း နေရောင် ဝင်ပါတယ်။
@@ -58,13 +58,13 @@ words:
     - 秋[あき] に なる と、 桜[さくら] の 葉[は] が 落[お]ちます。: In autumn the cherry leaves fall. | Saat musim gugur, daun sakura berguguran. | ဆောင်းဦးရောက်ရင် ချယ်ရီရွက်တွေ ကြွေပါတယ်။
   頂上:
     - summit | puncak | တောင်ထိပ်
-    - 朝[あさ] から 登[のぼ]って、 やっと 頂上[ちょうじょう] に 着[つ]きました。: We climbed from morning and at last reached the summit. | Mendaki sejak pagi, akhirnya kami sampai di puncak. | မနက်ကတည်းက တက်ပြီး အခုမှ တောင်ထိပ် ရောက်ပါတယ်။
+    - 朝[あさ] から 登[のぼ]って、 やっと 頂上[ちょうじょう] に 着[つ]きました。: We climbed from morning and at last reached the summit. | Mendaki sejak pagi, akhirnya kami sampai di puncak. | မနက်ကတည်းက တက်ပြီး နောက်ဆုံးတော့ တောင်ထိပ် ရောက်ပါတယ်။
   島:
     - island | pulau | ကျွန်း
     - あの 島[しま] へは 船[ふね] で 行[い]きます。: You go to that island by boat. | Ke pulau itu naik kapal. | ဟိုကျွန်းကို သင်္ဘောနဲ့ သွားရပါတယ်။
   釣る:
     - to catch (fish) | memancing | ငါးမျှားတယ်
-    - 川[かわ] で 大[おお]きな 魚[さかな] を 釣[つ]りました。: I caught a big fish in the river. | Saya memancing ikan besar di sungai. | မြစ်ထဲမှာ ငါးကြီး မျှားမိပါတယ်။
+    - 川[かわ] で 大[おお]きな 魚[さかな] を 釣[つ]りました。: I caught a big fish in the river. | Saya berhasil memancing ikan besar di sungai. | မြစ်ထဲမှာ ငါးကြီး မျှားမိပါတယ်။
   牛:
     - cow | sapi | နွား
     - この 牛乳[ぎゅうにゅう] は うち の 牛[うし] の です。: This milk is from our own cows. | Susu ini dari sapi kami sendiri. | ဒီနို့က အိမ်က နွားရဲ့ နို့ပါ။
@@ -356,16 +356,16 @@ grammar:
         why: なあ follows an い-adjective directly. | なあ langsung mengikuti kata sifat い. | なあ က い နာမဝိသေသနနောက် တိုက်ရိုက် လိုက်ပါတယ်။
 passages:
   first-hike:
-    title: Min's first summit | Puncak pertama Min | မင်းဆန်းရဲ့ ပထမဆုံး တောင်ထိပ်
+    title: Min's first summit | Puncak pertama Min | ကိုမင်းရဲ့ ပထမဆုံး တောင်ထိပ်
     lines:
-      - ¶ 日曜日[にちようび]、 エマ さん と ハイキング に 行[い]った。: On Sunday I went hiking with Emma. | Hari Minggu saya lintas alam bersama Emma. | တနင်္ဂနွေက အမ်မာနဲ့ တောင်တက် သွားခဲ့ပါတယ်။
+      - ¶ 日曜日[にちようび]、 エマ さん と ハイキング に 行[い]った。: On Sunday I went hiking with Emma. | Hari Minggu saya pergi lintas alam bersama Emma. | တနင်္ဂနွေက အမ်မာနဲ့ တောင်တက် သွားခဲ့ပါတယ်။
       - 田[た]んぼ や 畑[はたけ] の 横[よこ] を 通[とお]って、 森[もり] に 入[はい]った。: We passed paddies and fields and entered the forest. | Kami melewati sawah dan ladang lalu masuk hutan. | လယ်တွေ ယာတွေဘေးက ဖြတ်ပြီး တောထဲ ဝင်ပါတယ်။
       - いくら 進[すす]んで も 木[き] ばかり で、 頂上[ちょうじょう] には 着[つ]きそう に なかった。: However far we went there were only trees, and the summit seemed out of reach. | Sejauh apa pun maju hanya ada pohon, rasanya takkan sampai puncak. | ဘယ်လောက် သွားသွား သစ်ပင်ချည်းပဲမို့ ထိပ်ရောက်မယ့်ပုံ မရှိပါဘူး။
       - 帰[かえ]りたく なった が、 エマ さん が 「もう少[すこ]し」 と 言[い]った。: I wanted to go back, but Emma said it was just a little further. | Saya ingin pulang, tetapi Emma bilang sedikit lagi. | ပြန်ချင်လာပေမဲ့ အမ်မာက နည်းနည်းပဲ လိုတော့တယ်လို့ ပြောပါတယ်။
       - ¶ 最後[さいご] の 坂[さか] を 登[のぼ]ったら、 急[きゅう] に 富士山[ふじさん] が 見[み]えた。: When we climbed the last slope, Mount Fuji suddenly appeared. | Begitu mendaki tanjakan terakhir, tiba-tiba Gunung Fuji terlihat. | နောက်ဆုံး ကုန်းတက်ပြီးတော့ ရုတ်တရက် ဖူဂျီတောင်ကို မြင်ရပါတယ်။
       - 帰[かえ]らなくて よかった。 次[つぎ] は あの 山[やま] に 登[のぼ]りたい なあ。: I'm glad I didn't turn back. How I'd love to climb that one next! | Untung tidak pulang. Ingin rasanya mendaki gunung itu berikutnya. | မပြန်မိလို့ တော်သေးတယ်။ နောက်တစ်ခါ အဲဒီတောင်ကို တက်ချင်လိုက်တာ။
     questions:
-      - ask: How did Min feel in the forest? | Bagaimana perasaan Min di hutan? | တောထဲမှာ မင်း ဘယ်လို ခံစားရသလဲ။
+      - ask: How did Min feel in the forest? | Bagaimana perasaan Min di hutan? | တောထဲမှာ ကိုမင်း ဘယ်လို ခံစားရသလဲ။
         right: 帰[かえ]りたかった
         wrong:
           - もっと 歩[ある]きたかった

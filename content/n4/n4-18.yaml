@@ -40,7 +40,7 @@ words:
     - 明日[あした] から 大阪[おおさか] の 工場[こうじょう] へ 出張[しゅっちょう]します。: Tomorrow I leave on a business trip to the Osaka factory. | Mulai besok saya dinas ke pabrik di Osaka. | မနက်ဖြန်ကစပြီး အိုဆာကာစက်ရုံကို အလုပ်ခရီး ထွက်ပါမယ်။
   方:
     - person (honorific) | orang; beliau (hormat) | ပုဂ္ဂိုလ်
-    - あの 方[かた] は どなた です か。: Who is that lady? | Siapakah beliau itu? | ဟိုပုဂ္ဂိုလ်က ဘယ်သူပါလဲ။
+    - あの 方[かた] は どなた です か。: Who is that person? | Siapakah beliau itu? | ဟိုပုဂ္ဂိုလ်က ဘယ်သူပါလဲ။
   ようこそ:
     - welcome | selamat datang | ကြိုဆိုပါတယ်
     - 皆[みな]さん、 静岡[しずおか] へ ようこそ。: Welcome to Shizuoka, everyone. | Selamat datang di Shizuoka, semuanya. | အားလုံးကို ရှီဇူအိုကာက ကြိုဆိုပါတယ်။
@@ -97,7 +97,7 @@ words:
     - 仕事[しごと] が 終[お]わらなくて、 夜[よる] 遅[おそ]く まで 残業[ざんぎょう]しました。: The work wasn't done, so I did overtime until late. | Pekerjaan belum selesai, jadi saya lembur sampai larut. | အလုပ်မပြီးလို့ ညဉ့်နက်တဲ့အထိ အချိန်ပို ဆင်းခဲ့ပါတယ်။
   お子さん:
     - someone's child (polite) | putra atau putri (sopan) | သားသမီး (သူတစ်ပါးရဲ့)
-    - お子[こ]さん は もう 小学校[しょうがっこう] に 通[かよ]って います か。: Is your child at primary school yet? | Apakah putra Anda sudah bersekolah di SD? | ကလေးက မူလတန်း တက်နေပြီလား။
+    - お子[こ]さん は もう 小学校[しょうがっこう] に 通[かよ]って います か。: Is your child at primary school yet? | Apakah anak Anda sudah bersekolah di SD? | ကလေးက မူလတန်း တက်နေပြီလား။
   スケジュール:
     - schedule | jadwal | အချိန်ဇယား
     - 今週[こんしゅう] の スケジュール は 会議[かいぎ] で いっぱい です。: This week's schedule is full of meetings. | Jadwal minggu ini penuh dengan rapat. | ဒီအပတ် အချိန်ဇယားက အစည်းအဝေးတွေနဲ့ ပြည့်နေပါတယ်။
@@ -289,7 +289,7 @@ grammar:
           お 質問[しつもん]: This on-reading word takes ご. | Kata bacaan on ini memakai ご. | ဒီ on အသံစကားလုံးက ご ယူပါတယ်။
           質問[しつもん] ご: The prefix goes in front. | Awalan diletakkan di depan. | ရှေ့ဆက်ကို ရှေ့မှာ ထားရပါတယ်။
       - spot:
-          <ご> 予約[よやく] は 何時[なんじ] から です か。: What time is your booking from? | Reservasi Anda mulai pukul berapa? | ဘွတ်ကင်က ဘယ်အချိန်ကပါလဲ။
+          <ご> 予約[よやく] は 何時[なんじ] から です か。: What time is your booking from? | Reservasi Anda mulai pukul berapa? | ဘွတ်ကင်က ဘယ်အချိန် စပါသလဲ။
         error: お
         why: 予約[よやく] has on readings and takes ご. | 予約[よやく] berbacaan on dan memakai ご. | 予約[よやく] က on အသံမို့ ご ယူပါတယ်။
       - spot:
@@ -327,7 +327,7 @@ grammar:
         also: およみ
         why: む becomes んで. | む menjadi んで. | む က んで ဖြစ်ပါတယ်။
       - order:
-          奥[おく]さん が <お茶[ちゃ] / を / 出[だ]して / くださいました>。: His wife kindly served us tea. | Istri beliau berkenan menyuguhkan teh. | ဇနီးက ရေနွေးကြမ်း တိုက်ပါတယ်။
+          奥[おく]さん が <お茶[ちゃ] / を / 出[だ]して / くださいました>。: His wife kindly served us tea. | Istri beliau berkenan menyuguhkan teh. | သူ့ဇနီးက ရေနွေးကြမ်း တိုက်ပါတယ်။
   te-itadaku:
     means: have someone kindly do | dibantu oleh orang yang dihormati | လုပ်ပေးတာကို ရတယ် (နှိမ့်ချပုံ)
     formation: person に + て-form + いただく | orang に + bentuk て + いただく | လူ に + て ပုံစံ + いただく
@@ -340,7 +340,7 @@ grammar:
       〜て くださる: There the helper is the subject. | Di situ penolonglah subjeknya. | အဲဒီမှာ ကူညီသူက ကတ္တားပါ။
     slip: particle
     examples:
-      - 課長[かちょう] に メール の 敬語[けいご] を 直[なお]し<て いただきました>。: I had the section chief correct the honorifics in my email. | Bahasa hormat di email saya diperbaiki oleh kepala seksi. | အီးမေးလ်ထဲက ရိုသေစကားကို ဌာနစုမှူး ပြင်ပေးတာ ရခဲ့ပါတယ်။
+      - 課長[かちょう] に メール の 敬語[けいご] を 直[なお]し<て いただきました>。: I had the section chief correct the honorifics in my email. | Bahasa hormat di email saya diperbaiki oleh kepala seksi. | အီးမေးလ်ထဲက ရိုသေစကားကို ဌာနစုမှူးက ပြင်ပေးခဲ့ပါတယ်။
       - 社員[しゃいん] の 方[かた] に 工場[こうじょう] を 案内[あんない]し<て いただきました>。: We were kindly shown round the factory by one of the staff. | Kami dipandu keliling pabrik oleh seorang pegawai. | ဝန်ထမ်းတစ်ဦးက စက်ရုံကို လိုက်ပြပေးပါတယ်။
       - この 資料[しりょう] を 見[み]<て いただきたい> んです が。: I would like you to look at these papers. | Saya ingin Anda berkenan melihat materi ini. | ဒီစာရွက်တွေကို ကြည့်ပေးစေချင်လို့ပါ။
     exercises:
@@ -350,7 +350,7 @@ grammar:
           くださいました: You cannot be the subject of くださる. | Anda tidak bisa menjadi subjek くださる. | ကိုယ်က くださる ရဲ့ ကတ္တား မဖြစ်နိုင်ပါဘူး။
           あげました: This would make you the helper. | Ini menjadikan Anda penolongnya. | ဒါဆို ကိုယ်က ကူညီသူ ဖြစ်သွားပါမယ်။
       - choose:
-          私[わたし] は 先生[せんせい] <に> 本[ほん] を 選[えら]んで いただきました。: I had my teacher choose a book for me. | Saya dipilihkan buku oleh guru. | ကျွန်မ ဆရာ ရွေးပေးတဲ့ စာအုပ်ကို ရခဲ့ပါတယ်။
+          私[わたし] は 先生[せんせい] <に> 本[ほん] を 選[えら]んで いただきました。: I had my teacher choose a book for me. | Saya dipilihkan buku oleh guru. | ကျွန်မအတွက် ဆရာက စာအုပ် ရွေးပေးခဲ့ပါတယ်။
         wrong:
           を: を marks the book. | を menandai bukunya. | を က စာအုပ်ကို ပြပါတယ်။
           へ: へ marks a direction. | へ menandai arah. | へ က ဦးတည်ရာကို ပြပါတယ်။
@@ -387,8 +387,8 @@ passages:
     title: Emma's diary | Buku harian Emma | အမ်မာရဲ့ ဒိုင်ယာရီ
     lines:
       - ¶ 日曜日[にちようび]、 初[はじ]めて 部長[ぶちょう] の お宅[たく] を 訪[たず]ねました。: On Sunday I visited my department head's home for the first time. | Hari Minggu, saya pertama kali mengunjungi kediaman kepala departemen. | တနင်္ဂနွေနေ့က ဌာနမှူးအိမ်ကို ပထမဆုံး သွားလည်ခဲ့ပါတယ်။
-      - 失礼[しつれい] が ない ように、 前[まえ] の 晩[ばん] に 敬語[けいご] を 練習[れんしゅう]して おきました。: So as not to be rude, I had practised honorifics the night before. | Supaya tidak kurang sopan, malam sebelumnya saya berlatih bahasa hormat. | မရိုင်းမိအောင် အရင်ညက ရိုသေစကား ကြိုလေ့ကျင့်ထားပါတယ်။
-      - 奥[おく]さん が すし を 作[つく]って くださって、 部長[ぶちょう] には 山[やま] の 写真[しゃしん] を 見[み]せて いただきました。: His wife made sushi for us, and he showed me his mountain photos. | Istrinya membuatkan sushi, dan beliau memperlihatkan foto gunung. | ဇနီးက ဆူရှီ လုပ်ကျွေးပြီး ဌာနမှူးက တောင်ဓာတ်ပုံတွေ ပြပေးပါတယ်။
+      - 失礼[しつれい] が ない ように、 前[まえ] の 晩[ばん] に 敬語[けいご] を 練習[れんしゅう]して おきました。: So as not to be rude, I had practised honorifics the night before. | Supaya tetap sopan, malam sebelumnya saya berlatih bahasa hormat. | မရိုင်းမိအောင် အရင်ညက ရိုသေစကား ကြိုလေ့ကျင့်ထားပါတယ်။
+      - 奥[おく]さん が すし を 作[つく]って くださって、 部長[ぶちょう] には 山[やま] の 写真[しゃしん] を 見[み]せて いただきました。: His wife made sushi for us, and he showed me his mountain photos. | Istrinya membuatkan sushi, dan beliau memperlihatkan foto gunung. | သူ့ဇနီးက ဆူရှီ လုပ်ကျွေးပြီး ဌာနမှူးက တောင်ဓာတ်ပုံတွေ ပြပေးပါတယ်။
       - ¶ 三歳[さんさい] の お子[こ]さん に お土産[みやげ] の おかし を 渡[わた]す 時[とき]、 「どうぞ 召[め]し上[あ]がって ください」 と 言[い]って しまいました。: Handing their three-year-old the sweets I had brought, I found myself saying, “Pray partake.” | Saat memberikan kue oleh-oleh kepada anaknya yang berumur tiga tahun, saya telanjur berkata, “Silakan bersantap.” | သုံးနှစ်ကလေးကို လက်ဆောင်မုန့် ပေးတုန်း “သုံးဆောင်ပါ” လို့ ပြောမိပါတယ်။
       - 部長[ぶちょう] は 笑[わら]って、 「うち では 息子[むすこ] が 社長[しゃちょう] だ から、 それ で いい よ」 と おっしゃいました。: He laughed and said, “In our house my son is the president, so that's quite right.” | Beliau tertawa dan berkata, “Di rumah ini dialah direkturnya, jadi itu sudah benar.” | ဌာနမှူးက ရယ်ပြီး “အိမ်မှာ သားက ဥက္ကဋ္ဌမို့ အဲဒါ မှန်ပါတယ်” လို့ ပြောပါတယ်။
     questions:
@@ -412,7 +412,7 @@ dialogues:
       - (man) すみません。 部長[ぶちょう] は いらっしゃいます か。 二時[にじ] の 約束[やくそく] な んです が。: Excuse me. Is the department head in? I have an appointment at two. | Permisi. Apakah kepala departemen ada? Saya ada janji pukul dua. | ဌာနမှူး ရှိပါသလား။ နှစ်နာရီ ချိန်းထားလို့ပါ။
       - (emma) ようこそ いらっしゃいました。 失礼[しつれい] です が、 お 名前[なまえ] は？: Welcome. May I have your name? | Selamat datang. Maaf, nama Anda? | ကြိုဆိုပါတယ်။ စိတ်မရှိပါနဲ့၊ အမည်လေး သိပါရစေ။
       - (man) これ が 私[わたし] の 名刺[めいし] です。 大阪[おおさか] から 出張[しゅっちょう] で 来[き]ました。: Here is my card. I'm here on business from Osaka. | Ini kartu nama saya. Saya dinas dari Osaka. | ဒါ ကျွန်တော့်လိပ်စာကတ်ပါ။ အိုဆာကာက အလုပ်ခရီး လာတာပါ။
-      - (emma) 少々[しょうしょう] お 待[ま]ち ください。 スケジュール では 三時[さんじ] から です ね。: One moment, please. The schedule says three o'clock. | Mohon tunggu sebentar. Di jadwal tertulis pukul tiga. | ခေတ္တ စောင့်ပေးပါ။ အချိန်ဇယားမှာ သုံးနာရီကပါ။
+      - (emma) 少々[しょうしょう] お 待[ま]ち ください。 スケジュール では 三時[さんじ] から です ね。: One moment, please. The schedule says three o'clock. | Mohon tunggu sebentar. Di jadwal tertulis pukul tiga. | ခေတ္တ စောင့်ပေးပါ။ အချိန်ဇယားအရ သုံးနာရီမှာ စတာပါ။
       - (man) あっ、 私[わたし] が 間違[まちが]えました。 どこか で 待[ま]って も よろしい です か。: Oh, my mistake. May I wait somewhere? | Ah, saya yang salah. Bolehkah saya menunggu di suatu tempat? | ဟာ၊ ကျွန်တော် မှားတာပါ။ တစ်နေရာမှာ စောင့်လို့ ရပါသလား။
       - (emma) 会議室[かいぎしつ] を お 使[つか]い ください。 それに、 今日[きょう] は 屋上[おくじょう] から 富士山[ふじさん] が 見[み]えます よ。: Please use the meeting room. And you can see Mount Fuji from the roof today. | Silakan pakai ruang rapat. Selain itu, hari ini Gunung Fuji terlihat dari atap. | အစည်းအဝေးခန်းကို သုံးပါ။ ဒါ့အပြင် ဒီနေ့ ခေါင်မိုးထပ်က ဖူဂျီတောင် မြင်ရပါတယ်။
       - (man) じゃあ、 山[やま] を 見[み] に 行[い]きます。 間違[まちが]えて よかった です。: Then I'll go and see the mountain. I'm glad I got it wrong. | Kalau begitu, saya mau melihat gunungnya. Untung saya salah. | ဒါဆို တောင် သွားကြည့်မယ်။ မှားတာ ကောင်းသွားတာပေါ့။
@@ -435,7 +435,7 @@ dialogues:
     lines:
       - (ani) 青木[あおき] さん、 お客[きゃく]さん が いらっしゃいました よ。: Mr Aoki, you have a visitor. | Pak Aoki, ada tamu datang. | ဦးအာအိုကိ၊ ဧည့်သည် ရောက်နေပါတယ်။
       - (aoki) おや、 どなた かな。: Well now, who could it be? | Lho, siapa, ya? | အလို၊ ဘယ်သူပါလိမ့်။
-      - (ani) スーツ を 着[き]た 方[かた] です。 東京[とうきょう] の 会社[かいしゃ] の 社長[しゃちょう] だ そう です。 ご存[ぞん]じ です か。: A gentleman in a suit. He's the president of a Tokyo company. Do you know him? | Seorang bapak berjas. Katanya direktur perusahaan di Tokyo. Bapak kenal? | ဝတ်စုံပြည့်နဲ့ ပုဂ္ဂိုလ်ပါ။ တိုကျိုကုမ္ပဏီက ဥက္ကဋ္ဌတဲ့။ သိပါသလား။
+      - (ani) スーツ を 着[き]た 方[かた] です。 東京[とうきょう] の 会社[かいしゃ] の 社長[しゃちょう] だ そう です。 ご存[ぞん]じ です か。: A gentleman in a suit. I hear he's the president of a Tokyo company. Do you know him? | Seorang bapak berjas. Katanya direktur perusahaan di Tokyo. Bapak kenal? | ဝတ်စုံပြည့်နဲ့ ပုဂ္ဂိုလ်ပါ။ တိုကျိုကုမ္ပဏီက ဥက္ကဋ္ဌတဲ့။ သိပါသလား။
       - (aoki) そんな 偉[えら]い 人[ひと] は 知[し]らない なあ。: I don't know anyone so grand. | Saya tidak kenal orang sehebat itu. | ဒီလောက် ကြီးကျယ်တဲ့လူ မသိပါဘူး။
       - (ani) 子供[こども] の 頃[ころ]、 富士山[ふじさん] で 助[たす]けて いただいた と おっしゃって います。: He says you rescued him on Mount Fuji when he was a child. | Katanya waktu kecil beliau ditolong Bapak di Gunung Fuji. | ငယ်ငယ်က ဖူဂျီတောင်မှာ ဦး ကယ်ပေးခဲ့တယ်လို့ ပြောပါတယ်။
       - (aoki) ああ、 靴[くつ] を なくして 泣[な]いて いた 男[おとこ]の子[こ] か。: Ah, the boy who was crying because he'd lost a shoe. | Oh, anak laki-laki yang menangis karena sepatunya hilang itu. | ဪ၊ ဖိနပ်ပျောက်လို့ ငိုနေတဲ့ ကောင်လေးကိုး။

@@ -3,8 +3,8 @@ words:
     - job interview | wawancara kerja | အင်တာဗျူး
     - スーツ を 着[き]て、 会社[かいしゃ] の 面接[めんせつ] を 受[う]けました。: I wore a suit to the company's interview. | Saya memakai jas untuk wawancara di perusahaan. | ဝတ်စုံပြည့် ဝတ်ပြီး ကုမ္ပဏီအင်တာဗျူး ဖြေခဲ့ပါတယ်။
   申す:
-    - to be called (humble) | bernama (merendah) | အမည်ခေါ်တယ် (နှိမ့်ချပုံ)
-    - はじめまして。 ミン と 申[もう]します。: How do you do? My name is Min. | Perkenalkan, nama saya Min. | တွေ့ရတာ ဝမ်းသာပါတယ်။ မင်းလို့ ခေါ်ပါတယ်။
+    - to say; to be called (humble) | berkata; bernama (merendah) | ပြောတယ်; အမည်ခေါ်တယ် (နှိမ့်ချပုံ)
+    - はじめまして。 ミン と 申[もう]します。: How do you do? My name is Min. | Perkenalkan, nama saya Min. | တွေ့ရတာ ဝမ်းသာပါတယ်။ ကိုမင်းလို့ ခေါ်ပါတယ်။
   経験:
     - experience | pengalaman | အတွေ့အကြုံ
     - レストラン で 働[はたら]いた 経験[けいけん] が あります。: I have experience of working in a restaurant. | Saya punya pengalaman bekerja di restoran. | စားသောက်ဆိုင်မှာ လုပ်ဖူးတဲ့ အတွေ့အကြုံ ရှိပါတယ်။
@@ -82,7 +82,7 @@ words:
     - 大学[だいがく] を 卒業[そつぎょう]して、 ホテル に 就職[しゅうしょく]しました。: After university I got a job at a hotel. | Setelah lulus kuliah, saya mendapat pekerjaan di hotel. | ဘွဲ့ရပြီး ဟိုတယ်မှာ အလုပ်ဝင်ခဲ့ပါတယ်။
   承知:
     - understanding; consent | paham; menyanggupi | သိရှိလက်ခံခြင်း
-    - 会議[かいぎ] は 三時[さんじ] から です ね。 承知[しょうち]しました。: The meeting is at three? Understood. | Rapatnya mulai pukul tiga, ya. Saya paham. | အစည်းအဝေးက သုံးနာရီကနော်။ သိရှိပါပြီ။
+    - 会議[かいぎ] は 三時[さんじ] から です ね。 承知[しょうち]しました。: The meeting is at three? Understood. | Rapatnya mulai pukul tiga, ya. Saya paham. | အစည်းအဝေးက သုံးနာရီမှာ စမယ်နော်။ သိရှိပါပြီ။
   結果:
     - result | hasil | ရလဒ်
     - 検査[けんさ] の 結果[けっか] は 来週[らいしゅう] 分[わ]かります。: We will know the test results next week. | Hasil pemeriksaan diketahui minggu depan. | စစ်ဆေးမှုရလဒ်ကို နောက်အပတ် သိရပါမယ်။
@@ -259,7 +259,7 @@ grammar:
         also: おまち
         why: つ becomes って. | つ menjadi って. | つ က って ဖြစ်ပါတယ်။
       - order:
-          <いい / 店[みせ] を / 紹介[しょうかい]して / いただけません か>。: Could you recommend a good shop? | Dapatkah Anda merekomendasikan toko yang bagus? | ဆိုင်ကောင်းကောင်း မိတ်ဆက်ပေးလို့ ရနိုင်မလား။
+          <いい / 店[みせ] を / 紹介[しょうかい]して / いただけません か>。: Could you recommend a good shop? | Dapatkah Anda merekomendasikan toko yang bagus? | ဆိုင်ကောင်းကောင်း ညွှန်းပေးလို့ ရနိုင်မလား။
   polite-deshou-ka:
     means: a softer question | pertanyaan yang lebih halus | ပိုယဉ်ကျေးတဲ့ အမေး
     formation: です か → でしょう か | です か → でしょう か | です か → でしょう か
@@ -333,7 +333,7 @@ grammar:
     neighbour:
       〜ます: It is polite without raising or lowering anyone. | Ini sopan tanpa meninggikan atau merendahkan. | ဒါက ဘယ်သူ့ကိုမှ မမြှင့်မနှိမ့်ဘဲ ယဉ်ကျေးတာပါ။
     examples:
-      - 飲[の]み物[もの] は どちら に <なさいます> か。: Which drink would you like? | Anda memilih minuman yang mana? | ဘယ်အချိုရည် သုံးဆောင်မလဲ။
+      - 飲[の]み物[もの] は どちら に <なさいます> か。: Which drink would you like? | Anda memilih minuman yang mana? | သောက်စရာ ဘယ်ဟာ သုံးဆောင်မလဲ။
       - ホテル の 予約[よやく] は 私[わたし] が <いたします>。: I will make the hotel booking. | Pemesanan hotel biar saya yang melakukan. | ဟိုတယ်ဘွတ်ကင်ကို ကျွန်မ လုပ်ပါ့မယ်။
       - 部長[ぶちょう] の 森[もり] は 今[いま] 出[で]かけて <おります>。: Our manager, Ms Mori, is out at present. | Manajer kami, Mori, sedang keluar. | ကျွန်မတို့ဌာနမှူး မိုရိ အခု အပြင်သွားနေပါတယ်။
     exercises:
@@ -350,7 +350,7 @@ grammar:
       - spot:
           私[わたし] は 昼[ひる]ご飯[はん] を もう <いただきました>。: I have already had lunch. | Saya sudah makan siang. | ကျွန်မ နေ့လယ်စာ စားပြီးပါပြီ။
         error: 召[め]し上[あ]がりました
-        why: Your own eating takes the humble verb. | Untuk diri sendiri pakai kata kerja merendah. | ကိုယ်စားတာဆို နှိမ့်ချကြိယာ သုံးရပါတယ်။
+        why: Your own eating takes the humble verb. | Untuk diri sendiri pakai kata kerja merendah. | ကိုယ်တိုင် စားတာဆို နှိမ့်ချကြိယာ သုံးရပါတယ်။
       - spot:
           先生[せんせい] は 何時[なんじ] に <いらっしゃいます> か。: What time will you come, Professor? | Pukul berapa Bapak Guru datang? | ဆရာ ဘယ်အချိန် ကြွမလဲ။
         error: 伺[うかが]います
@@ -379,22 +379,22 @@ passages:
           - 社員[しゃいん] と パート
         evidence: 2
   thanks:
-    title: Min's thank-you email | Email terima kasih Min | မင်းဆန်းရဲ့ ကျေးဇူးတင်အီးမေးလ်
+    title: Min's thank-you email | Email terima kasih Min | ကိုမင်းရဲ့ ကျေးဇူးတင်အီးမေးလ်
     lines:
-      - ¶ 本日[ほんじつ] 面接[めんせつ] に 伺[うかが]った ミン でございます。: This is Min, who came for an interview today. | Saya Min, yang hari ini datang untuk wawancara. | ယနေ့ အင်တာဗျူး လာဖြေခဲ့တဲ့ မင်း ဖြစ်ပါတယ်။
+      - ¶ 本日[ほんじつ] 面接[めんせつ] に 伺[うかが]った ミン でございます。: This is Min, who came for an interview today. | Saya Min, yang hari ini datang untuk wawancara. | ယနေ့ အင်တာဗျူး လာဖြေခဲ့တဲ့ ကိုမင်း ဖြစ်ပါတယ်။
       - 台所[だいどころ] を 拝見[はいけん]する 機会[きかい] を いただき、 心[こころ] から お礼[れい] を 申[もう]し上[あ]げます。: Thank you sincerely for the chance to see the kitchen. | Saya berterima kasih setulusnya atas kesempatan melihat dapur. | မီးဖိုချောင်ကို ကြည့်ခွင့်ရလို့ အထူး ကျေးဇူးတင်ပါတယ်။
       - 皆[みな]さん の 包丁[ほうちょう] の 技術[ぎじゅつ] には 驚[おどろ]きました。: I was amazed at everyone's knife skills. | Saya kagum pada keterampilan pisau semua staf. | အားလုံးရဲ့ ဓားကိုင်စွမ်းရည်ကို အံ့ဩမိပါတယ်။
       - ¶ 申[もう]し訳[わけ]ありません が、 緊張[きんちょう]して いて、 一[ひと]つ 間違[まちが]えて お 伝[つた]え しました。: I apologise, but in my nervousness I told you one thing wrongly. | Mohon maaf, karena gugup ada satu hal yang salah saya sampaikan. | တောင်းပန်ပါတယ်၊ စိတ်လှုပ်ရှားပြီး တစ်ချက် မှားပြောမိပါတယ်။
       - 四月[しがつ] から 働[はたら]ける と 申[もう]しました が、 今[いま] の 工場[こうじょう] に 六月[ろくがつ] の 最後[さいご] の 日[ひ] まで 勤[つと]める 約束[やくそく] です。: I said I could start in April, but I have promised to stay at my factory until the last day of June. | Saya berkata bisa mulai April, tetapi saya berjanji bekerja di pabrik sekarang sampai hari terakhir Juni. | ဧပြီက စနိုင်တယ်လို့ ပြောခဲ့ပေမဲ့ လက်ရှိစက်ရုံမှာ ဇွန်လကုန်အထိ လုပ်ဖို့ ကတိပေးထားပါတယ်။
       - その 次[つぎ] の 日[ひ] から でも よろしい でしょう か。: Would it be acceptable to start the day after that? | Bolehkah kiranya mulai sehari sesudahnya? | အဲဒီနောက်တစ်နေ့က စရင် အဆင်ပြေပါမလား။
     questions:
-      - ask: When can Min really start? | Kapan Min sebenarnya bisa mulai? | မင်းဆန်း တကယ် ဘယ်တော့ စနိုင်မလဲ။
+      - ask: When can Min really start? | Kapan Min sebenarnya bisa mulai? | ကိုမင်း တကယ် ဘယ်တော့ စနိုင်မလဲ။
         right: 七月[しちがつ]
         wrong:
           - 四月[しがつ]
           - 六月[ろくがつ]
         evidence: 5
-      - ask: What amazed Min? | Apa yang membuat Min kagum? | မင်းဆန်း ဘာကို အံ့ဩခဲ့သလဲ။
+      - ask: What amazed Min? | Apa yang membuat Min kagum? | ကိုမင်း ဘာကို အံ့ဩခဲ့သလဲ။
         right: 包丁[ほうちょう] の 使[つか]い方[かた]
         wrong:
           - 台所[だいどころ] の 広[ひろ]さ
@@ -406,7 +406,7 @@ dialogues:
     scene: phone
     lines:
       - (woman) はい、 レストラン 桜[さくら] でございます。: Hello, Restaurant Sakura. | Halo, Restoran Sakura. | ဟုတ်ကဲ့၊ ဆာကူရာ စားသောက်ဆိုင်ပါ။
-      - (min) ミン と 申[もう]します。 募集[ぼしゅう] を 見[み]た 者[もの] です が、 店長[てんちょう] は いらっしゃいます か。: My name is Min. I saw your job advert. Is the manager there? | Nama saya Min. Saya melihat lowongannya. Apakah manajer ada? | မင်းလို့ ခေါ်ပါတယ်။ အလုပ်ခေါ်စာ တွေ့လို့ပါ။ မန်နေဂျာ ရှိပါသလား။
+      - (min) ミン と 申[もう]します。 募集[ぼしゅう] を 見[み]た 者[もの] です が、 店長[てんちょう] は いらっしゃいます か。: My name is Min. I saw your job advert. Is the manager there? | Nama saya Min. Saya melihat lowongannya. Apakah manajer ada? | ကိုမင်းလို့ ခေါ်ပါတယ်။ အလုပ်ခေါ်စာ တွေ့လို့ပါ။ မန်နေဂျာ ရှိပါသလား။
       - (woman) 申[もう]し訳[わけ]ありません。 今[いま] 銀行[ぎんこう] へ 行[い]って おります。 後[のち]ほど お 電話[でんわ] を 差[さ]し上[あ]げましょう か。: I'm sorry, she has gone to the bank. Shall we call you later? | Mohon maaf, sedang ke bank. Perlu kami telepon nanti? | တောင်းပန်ပါတယ်။ ဘဏ်သွားနေပါတယ်။ နောက်မှ ဖုန်းပြန်ဆက်ပေးရမလား။
       - (min) これから 工場[こうじょう] で 仕事[しごと] な ので、 伝言[でんごん] を おねがいします。: I'm about to start work at the factory, so I'd like to leave a message. | Saya akan bekerja di pabrik, jadi saya titip pesan saja. | အခု စက်ရုံအလုပ် ဝင်ရမှာမို့ အမှာစကား ချန်ပါရစေ။
       - (min) 五時[ごじ] に こちら から また 電話[でんわ]する と 伝[つた]えて いただけません か。: Could you tell her I will call again at five? | Dapatkah disampaikan bahwa saya akan menelepon lagi pukul lima? | ငါးနာရီမှာ ကျွန်တော် ထပ်ဆက်မယ်လို့ ပြောပေးလို့ ရမလား။
@@ -434,18 +434,18 @@ dialogues:
       - (min) はい。 今[いま] は べんとう の 工場[こうじょう] に 勤[つと]めて おります。: Yes. At present I work at a boxed-lunch factory. | Ya. Sekarang saya bekerja di pabrik bento. | ဟုတ်ကဲ့။ အခု ထမင်းဘူးစက်ရုံမှာ လုပ်နေပါတယ်။
       - (woman) どうして レストラン に 就職[しゅうしょく]したい んです か。: Why do you want a job in a restaurant? | Mengapa ingin bekerja di restoran? | ဘာလို့ စားသောက်ဆိုင်မှာ အလုပ်ဝင်ချင်တာလဲ။
       - (min) いつか 自分[じぶん] の 店[みせ] を 持[も]ちたい から です。: Because I want my own place one day. | Karena suatu hari saya ingin punya restoran sendiri. | တစ်နေ့ ကိုယ်ပိုင်ဆိုင် ဖွင့်ချင်လို့ပါ။
-      - (woman) 自信[じしん] が ある 料理[りょうり] は あります か。: Is there a dish you are confident about? | Ada masakan yang Anda kuasai? | ယုံကြည်မှုရှိတဲ့ ဟင်း ရှိလား။
+      - (woman) 自信[じしん] が ある 料理[りょうり] は あります か。: Is there a dish you are confident about? | Ada masakan yang Anda kuasai? | ပိုင်ပိုင်နိုင်နိုင် ချက်တတ်တဲ့ ဟင်း ရှိလား။
       - (min) 卵焼[たまごや]き です。 工場[こうじょう] で 担当[たんとう]して、 毎日[まいにち] 千個[せんこ] 作[つく]って おります。: Rolled omelette. I am in charge of it at the factory and make a thousand a day. | Telur dadar gulung. Itu bagian saya di pabrik, tiap hari seribu buah. | ကြက်ဥလိပ်ပါ။ စက်ရုံမှာ တာဝန်ယူပြီး နေ့တိုင်း တစ်ထောင် လုပ်ပါတယ်။
       - (woman) では、 今[いま] 作[つく]って いただけません か。 一[ひと]つ で 構[かま]いません よ。: Then could you make some now? Just one will do. | Kalau begitu, bisa buatkan sekarang? Satu saja tidak apa-apa. | ဒါဆို အခု လုပ်ပြလို့ ရမလား။ တစ်ခုတည်းနဲ့ ရပါတယ်။
       - (min) 一[ひと]つ だけ 作[つく]る の は 初[はじ]めて な ので、 緊張[きんちょう]します。: I've never made just one, so I'm nervous. | Baru kali ini membuat satu saja, jadi saya gugup. | တစ်ခုတည်း လုပ်တာ ပထမဆုံးမို့ စိတ်လှုပ်ရှားပါတယ်။
     questions:
-      - ask: Why does Min want the job? | Mengapa Min menginginkan pekerjaan itu? | မင်းဆန်း ဘာလို့ ဒီအလုပ်ကို လိုချင်တာလဲ။
+      - ask: Why does Min want the job? | Mengapa Min menginginkan pekerjaan itu? | ကိုမင်း ဘာလို့ ဒီအလုပ်ကို လိုချင်တာလဲ။
         right: 店[みせ] を 持[も]ちたい から
         wrong:
           - 工場[こうじょう] が 遠[とお]い から
           - 時給[じきゅう] が 高[たか]い から
         evidence: 4
-      - ask: What will Min do next? | Apa yang akan dilakukan Min sesudah ini? | မင်းဆန်း နောက် ဘာလုပ်မလဲ။
+      - ask: What will Min do next? | Apa yang akan dilakukan Min sesudah ini? | ကိုမင်း နောက် ဘာလုပ်မလဲ။
         right: 卵焼[たまごや]き を 作[つく]る
         wrong:
           - 履歴書[りれきしょ] を 書[か]く

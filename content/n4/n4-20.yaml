@@ -55,7 +55,7 @@ words:
     - 電車[でんしゃ] の 時間[じかん] を インターネット で 調[しら]べます。: I look up train times on the internet. | Saya mencari jadwal kereta di internet. | ရထားချိန်ကို အင်တာနက်မှာ ရှာပါတယ်။
   賛成:
     - agreement; being in favour | setuju | ထောက်ခံခြင်း
-    - その 計画[けいかく] に 賛成[さんせい] です か、 反対[はんたい] です か。: Are you for that plan or against it? | Anda setuju atau menentang rencana itu? | အဲဒီအစီအစဉ်ကို ထောက်ခံလား၊ ကန့်ကွက်လား။
+    - その 計画[けいかく] に 賛成[さんせい] です か、 反対[はんたい] です か。: Are you for that plan or against it? | Anda mendukung atau menentang rencana itu? | အဲဒီအစီအစဉ်ကို ထောက်ခံလား၊ ကန့်ကွက်လား။
   文章:
     - written text | tulisan; teks | စာပိုဒ်
     - 次[つぎ] の 文章[ぶんしょう] を 読[よ]んで、 質問[しつもん] に 答[こた]えて ください。: Read the following text and answer the questions. | Bacalah teks berikut dan jawab pertanyaannya. | အောက်ပါစာပိုဒ်ကို ဖတ်ပြီး မေးခွန်းတွေ ဖြေပါ။
@@ -63,7 +63,7 @@ words:
     - export | ekspor | ပြည်ပတင်ပို့ခြင်း
     - 日本[にほん] は 外国[がいこく] へ 車[くるま] を 輸出[ゆしゅつ]して います。: Japan exports cars to other countries. | Jepang mengekspor mobil ke luar negeri. | ဂျပန်က နိုင်ငံခြားကို ကား တင်ပို့ပါတယ်။
   暮らす:
-    - to lead one's life | menjalani hidup | နေထိုင်လှုပ်ရှားတယ်
+    - to lead one's life | menjalani hidup | ဘဝကို ဖြတ်သန်းနေထိုင်တယ်
     - 将来[しょうらい] は 田舎[いなか] で 静[しず]か に 暮[く]らしたい です。: One day I want to live quietly in the country. | Kelak saya ingin hidup tenang di desa. | နောင်မှာ တောမှာ အေးအေးဆေးဆေး နေထိုင်ချင်ပါတယ်။
   関係:
     - relation; connection | hubungan | ဆက်စပ်မှု
@@ -145,7 +145,7 @@ grammar:
       〜て いく: It looks forward from now. | Ini memandang ke depan dari sekarang. | ဒါက အခုကနေ ရှေ့ကို ကြည့်တာပါ။
     examples:
       - 外国[がいこく] からの お客[きゃく]さん が 増[ふ]え<て きました>。: The number of customers from abroad has been growing. | Pelanggan dari luar negeri mulai bertambah. | နိုင်ငံခြားက ဖောက်သည်တွေ များလာပါပြီ။
-      - 敬語[けいご] にも 少[すこ]し ずつ 慣[な]れ<て きました>。: I have gradually got used to honorific language too. | Sedikit demi sedikit saya mulai terbiasa dengan bahasa hormat juga. | ယဉ်ကျေးစကားနဲ့လည်း နည်းနည်းချင်း အသားကျလာပါပြီ။
+      - 敬語[けいご] にも 少[すこ]し ずつ 慣[な]れ<て きました>。: I have gradually got used to honorific language too. | Sedikit demi sedikit saya mulai terbiasa dengan bahasa hormat juga. | ရိုသေစကားနဲ့လည်း နည်းနည်းချင်း အသားကျလာပါပြီ။
       - 母[はは] は 一人[ひとり] で 私[わたし]たち を 育[そだ]て<て きました>。: My mother has raised us on her own all these years. | Selama ini Ibu membesarkan kami sendirian. | အမေက ကျွန်မတို့ကို တစ်ယောက်တည်း ပြုစုပျိုးထောင်လာခဲ့ပါတယ်။
     exercises:
       - choose:
@@ -239,7 +239,7 @@ grammar:
     neighbour:
       〜も 〜も: It lists two things with equal weight. | Ini menyebut dua hal secara setara. | ဒါက နှစ်ခုကို တန်းတူ ပြောတာပါ။
     examples:
-      - この 漫画[まんが] は 日本[にほん] <だけ で なく>、 世界[せかい] でも 有名[ゆうめい] です。: This manga is famous not only in Japan but around the world. | Komik ini terkenal tidak hanya di Jepang, tetapi juga di dunia. | ဒီကာတွန်းက ဂျပန်မှာသာမက ကမ္ဘာမှာလည်း နာမည်ကြီးပါတယ်။
+      - この 漫画[まんが] は 日本[にほん] <だけ で なく>、 世界[せかい] でも 有名[ゆうめい] です。: This manga is famous not only in Japan but around the world. | Komik ini terkenal tidak hanya di Jepang, tetapi juga di seluruh dunia. | ဒီကာတွန်းက ဂျပန်မှာသာမက ကမ္ဘာမှာလည်း နာမည်ကြီးပါတယ်။
       - 聞[き]く <だけ で なく>、 意見[いけん] も 言[い]って ください。: Don't just listen; give your opinion too. | Jangan hanya mendengar, sampaikan juga pendapat. | နားထောင်ရုံသာမက ထင်မြင်ချက်လည်း ပြောပါ။
       - 自転車[じてんしゃ] は 便利[べんり] な <だけ で なく>、 体[からだ] にも いい です。: Bicycles are not only handy but good for you. | Sepeda tidak hanya praktis, tetapi juga menyehatkan. | စက်ဘီးက အဆင်ပြေရုံသာမက ကျန်းမာရေးအတွက်လည်း ကောင်းပါတယ်။
     exercises:
@@ -437,7 +437,7 @@ dialogues:
     title: Choosing a topic | Memilih topik | ခေါင်းစဉ်ရွေးခြင်း
     scene: classroom
     lines:
-      - (emma) ミン さん、 スピーチ の 文章[ぶんしょう] は できました か。: Min, is the text of your speech ready? | Min, naskah pidatomu sudah jadi? | မင်းရေ၊ မိန့်ခွန်းစာ ပြီးပြီလား။
+      - (emma) ミン さん、 スピーチ の 文章[ぶんしょう] は できました か。: Min, is the text of your speech ready? | Min, naskah pidatomu sudah jadi? | ကိုမင်းရေ၊ မိန့်ခွန်းစာ ပြီးပြီလား။
       - (min) 世界[せかい] の 政治[せいじ] と 経済[けいざい] について 書[か]いて いる んです が、 進[すす]みません。: I'm writing about world politics and economics, but I'm getting nowhere. | Saya menulis tentang politik dan ekonomi dunia, tetapi tidak maju-maju. | ကမ္ဘာ့နိုင်ငံရေးနဲ့ စီးပွားရေးအကြောင်း ရေးနေတာ ရှေ့မရောက်ဘူး။
       - (emma) 発表[はっぴょう] は 五分[ごふん] です よ。 話[はなし] が 大[おお]きすぎる ん じゃない か と 思[おも]います。: You only speak for five minutes. I rather think the subject is too big. | Presentasinya lima menit, lho. Saya rasa topiknya terlalu besar. | တင်ပြချိန်က ငါးမိနစ်လေ။ အကြောင်းအရာ ကြီးလွန်းနေမလားလို့ ထင်တယ်။
       - (min) でも、 僕[ぼく] は べんとう の こと しか 知[し]りません。: But all I know about is boxed lunches. | Tapi saya cuma tahu soal bento. | ဒါပေမဲ့ ကျွန်တော်က ထမင်းဘူးအကြောင်းပဲ သိတာ။
@@ -446,7 +446,7 @@ dialogues:
       - (emma) つまり、 べんとう の 中[なか] に 世界[せかい] が ある という こと です ね。: So the world is inside a boxed lunch. | Berarti di dalam bento ada dunia, ya. | ဆိုလိုတာက ထမင်းဘူးထဲမှာ ကမ္ဘာ ရှိတယ်ပေါ့။
       - (min) それ に します！ 考[かんが]えたら、 おなか も すいて きました。: That's my topic! Thinking about it has made me hungry, too. | Itu saja topiknya! Memikirkannya, saya jadi lapar juga. | အဲဒါပဲ ရွေးမယ်။ စဉ်းစားရင်း ဗိုက်တောင် ဆာလာပြီ။
     questions:
-      - ask: What does Emma think of Min's first topic? | Apa pendapat Emma tentang topik pertama Min? | မင်းဆန်းရဲ့ ပထမခေါင်းစဉ်ကို အမ်မာ ဘယ်လိုထင်သလဲ။
+      - ask: What does Emma think of Min's first topic? | Apa pendapat Emma tentang topik pertama Min? | ကိုမင်းရဲ့ ပထမခေါင်းစဉ်ကို အမ်မာ ဘယ်လိုထင်သလဲ။
         right: 大[おお]きすぎる
         wrong:
           - 古[ふる]すぎる
