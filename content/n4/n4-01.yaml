@@ -236,7 +236,7 @@ grammar:
       - choose:
           ここ は 静[しず]か <な> ので、 よく 寝[ね]られます。: It is quiet here, so I sleep well. | Karena di sini tenang, saya bisa tidur nyenyak. | ဒီမှာ တိတ်ဆိတ်လို့ ကောင်းကောင်း အိပ်နိုင်ပါတယ်။
         wrong:
-          だ: だ goes with から, not ので. | だ dipakai dengan から, bukan ので. | だ က から နဲ့ပဲ တွဲပါတယ်။
+          だ: だ goes with から, not ので. | だ dipakai dengan から, bukan ので. | だ က から နဲ့ တွဲပြီး ので နဲ့ မတွဲပါဘူး။
           に: に makes an adverb. | に membentuk keterangan. | に က ကြိယာဝိသေသန ဖြစ်စေပါတယ်။
       - choose:
           寒[さむ]い <ので>、 窓[まど] を 閉[し]めました。: It was cold, so I shut the window. | Karena dingin, saya menutup jendela. | အေးလို့ ပြတင်းပေါက် ပိတ်လိုက်ပါတယ်။
@@ -252,7 +252,7 @@ grammar:
   listing-shi:
     means: and what is more | lagi pula; selain itu | …လည်း …၊ …လည်း …
     formation: plain form + し | bentuk biasa + し | ရိုးရိုးပုံစံ + し
-    explain: し piles up facts or reasons that point the same way. Nouns and な-adjectives keep だ, and も often replaces が. | し menderetkan fakta atau alasan yang searah. Kata benda dan kata sifat な tetap memakai だ, dan も sering menggantikan が. | し က သဘောတူတဲ့ အချက်တွေကို ထပ်ဆင့်ပြောတာပါ။ နာမ်နဲ့ な နာမဝိသေသနမှာ だ ထည့်ရပြီး が အစား も သုံးလေ့ရှိပါတယ်။
+    explain: し piles up facts or reasons that point the same way. Nouns and な-adjectives keep だ, and も often replaces が. | し menderetkan fakta atau alasan yang searah. Kata benda dan kata sifat な tetap memakai だ, dan も sering menggantikan が. | し က ဦးတည်ချက်တူတဲ့ အချက်တွေကို ထပ်ဆင့်ပြောတာပါ။ နာမ်နဲ့ な နာမဝိသေသနမှာ だ ထည့်ရပြီး が အစား も သုံးလေ့ရှိပါတယ်။
     mistake:
       wrong: 便利[べんり] し、 安[やす]い です。
       right: 便利[べんり] だ し、 安[やす]い です。
@@ -376,7 +376,7 @@ grammar:
         from: 短[みじか]い
         why: い becomes く before する. | い menjadi く sebelum する. | する ရှေ့မှာ い က く ဖြစ်ပါတယ်။
       - spot:
-          もう少[すこ]し <安[やす]く> して ください。: Please make it a little cheaper. | Tolong murahkan sedikit lagi. | နည်းနည်း ထပ်လျှော့ပေးပါ။
+          もう少[すこ]し <安[やす]く> して ください。: Please make it a little cheaper. | Tolong kurangi harganya sedikit lagi. | နည်းနည်း ထပ်လျှော့ပေးပါ။
         error: 安[やす]い に
         why: An い-adjective takes く, not に. | Kata sifat い memakai く, bukan に. | い နာမဝိသေသနမှာ に မဟုတ်ဘဲ く သုံးပါတယ်။
 passages:
@@ -408,7 +408,7 @@ passages:
       - ¶ 今日[きょう]、 やっと 引[ひ]っ越[こ]し が 終[お]わった。: The move was finally over today. | Hari ini akhirnya pindahan selesai. | ဒီနေ့ နောက်ဆုံးတော့ အိမ်ပြောင်းတာ ပြီးသွားပြီ။
       - 前[まえ] の 寮[りょう] は 安[やす]かった が、 壁[かべ] が 薄[うす]すぎて、 隣[となり] の 声[こえ] が よく 聞[き]こえた。: The dormitory was cheap, but the walls were so thin that I could hear next door. | Asrama dulu murah, tetapi dindingnya terlalu tipis sehingga suara tetangga terdengar jelas. | အရင်အဆောင်က ဈေးချိုပေမဲ့ နံရံပါးလွန်းလို့ ဘေးခန်းအသံ ကြားနေရတယ်။
       - 今度[こんど] の 部屋[へや] は 静[しず]か だ し、 会社[かいしゃ] にも 通[かよ]いやすい。: The new room is quiet and handy for work too. | Kamar baru ini tenang, ke kantor pun mudah. | အခုအခန်းက တိတ်လည်းတိတ်၊ ရုံးသွားရလည်း လွယ်တယ်။
-      - ¶ 午後[ごご]、 ミン さん と 荷物[にもつ] を 片付[かたづ]けた。: In the afternoon Min and I put my things away. | Sorenya saya membereskan barang bersama Min. | နေ့လယ်မှာ မင်းဆန်းနဲ့အတူ ပစ္စည်းတွေ ရှင်းတယ်။
+      - ¶ 午後[ごご]、 ミン さん と 荷物[にもつ] を 片付[かたづ]けた。: In the afternoon Min and I put my things away. | Sorenya saya membereskan barang bersama Min. | နေ့လယ်မှာ ကိုမင်းနဲ့အတူ ပစ္စည်းတွေ ရှင်းတယ်။
       - でも、 ガス は 明日[あした] から な ので、 料理[りょうり] が できなかった。: But the gas starts tomorrow, so we couldn't cook. | Namun gas baru menyala besok, jadi kami tidak bisa memasak. | ဒါပေမဲ့ ဂတ်စ်က မနက်ဖြန်မှ ရမှာမို့ မချက်နိုင်ခဲ့ဘူး။
       - 二人[ふたり] で ベランダ に 座[すわ]って、 おにぎり を 食[た]べた。: We sat on the balcony and ate rice balls. | Kami duduk di balkon dan makan onigiri. | နှစ်ယောက်သား ဝရန်တာမှာ ထိုင်ပြီး ထမင်းဆုပ် စားကြတယ်။
     questions:
@@ -452,15 +452,15 @@ dialogues:
     title: A voice in the cupboard | Suara dari lemari | ဗီရိုထဲက အသံ
     scene: home
     lines:
-      - (ono) ミン さん、 ここ の 生活[せいかつ] に 慣[な]れました か。: Min, have you got used to life here? | Min, sudah terbiasa hidup di sini? | မင်းရေ၊ ဒီမှာ နေရတာ အသားကျပြီလား။
+      - (ono) ミン さん、 ここ の 生活[せいかつ] に 慣[な]れました か。: Min, have you got used to life here? | Min, sudah terbiasa hidup di sini? | ကိုမင်းရေ၊ ဒီမှာ နေရတာ အသားကျပြီလား။
       - (min) はい。 近所[きんじょ] の 人[ひと] も 親切[しんせつ] だ し、 住[す]みやすい です。: Yes. The neighbours are kind and it's easy to live here. | Ya. Tetangganya baik, nyaman ditinggali. | ဟုတ်ကဲ့။ အိမ်နီးချင်းတွေလည်း သဘောကောင်းလို့ နေလို့ကောင်းပါတယ်။
       - (min) でも、 最近[さいきん] 押[お]し入[い]れ から 変[へん] な 音[おと] が 聞[き]こえる んです。: But lately I hear a strange noise from the cupboard. | Tapi akhir-akhir ini terdengar suara aneh dari lemari dinding. | ဒါပေမဲ့ အခုတလော ဗီရိုထဲက အသံဆန်း ကြားနေရတယ်။
       - (ono) 水道[すいどう] の 音[おと] じゃありません か。: Isn't it the water pipes? | Bukan suara pipa air? | ရေပိုက်သံ မဟုတ်ဘူးလား။
       - (min) いいえ。 特[とく]に 魚[さかな] を 焼[や]く 時[とき]、 よく 聞[き]こえます。: No. I hear it especially when I grill fish. | Bukan. Terutama terdengar saat saya memanggang ikan. | မဟုတ်ပါဘူး။ အထူးသဖြင့် ငါးကင်တဲ့အခါ ကြားရတယ်။
-      - (ono) ちょっと 開[あ]けます よ。 あら、 モチ！ ずっと 探[さが]して いた んです よ。: I'll just open it. Oh, Mochi! I've been looking for him all over. | Saya buka, ya. Lho, Mochi! Dari tadi saya cari. | ခဏ ဖွင့်ကြည့်မယ်နော်။ အို၊ မိုချီ။ တောက်လျှောက် ရှာနေတာ။
+      - (ono) ちょっと 開[あ]けます よ。 あら、 モチ！ ずっと 探[さが]して いた んです よ。: I'll just open it. Oh, Mochi! I've been looking for him all this time. | Saya buka, ya. Lho, Mochi! Dari tadi saya cari. | ခဏ ဖွင့်ကြည့်မယ်နော်။ အို၊ မိုချီ။ တောက်လျှောက် ရှာနေတာ။
       - (min) ねこ でした か。 安心[あんしん]しました。: So it was the cat. What a relief. | Ternyata kucing. Saya lega. | ကြောင်ကိုး။ စိတ်အေးသွားပြီ။
     questions:
-      - ask: When does Min hear the noise most? | Kapan Min paling sering mendengar suara itu? | မင်းဆန်းက အသံကို ဘယ်အချိန်မှာ အကြားရဆုံးလဲ။
+      - ask: When does Min hear the noise most? | Kapan Min paling sering mendengar suara itu? | ကိုမင်းက အသံကို ဘယ်အချိန်မှာ အကြားရဆုံးလဲ။
         right: 料理[りょうり] を する 時[とき]
         wrong:
           - 水道[すいどう] を 使[つか]う 時[とき]

@@ -76,7 +76,7 @@ words:
     - 出[で]かける 時[とき] は 必[かなら]ず かぎ を かけます。: I lock the door without fail when I go out. | Saat keluar, saya pasti mengunci pintu. | အပြင်ထွက်ရင် မပျက်မကွက် သော့ခတ်ပါတယ်။
   間違える:
     - to get wrong | keliru | မှားတယ်
-    - すみません、 番号[ばんごう] を 間違[まちが]えました。: Sorry, I got the wrong number. | Maaf, saya keliru nomor. | တောင်းပန်ပါတယ်၊ နံပါတ် မှားသွားပါတယ်။
+    - すみません、 番号[ばんごう] を 間違[まちが]えました。: Sorry, I got the wrong number. | Maaf, saya salah nomor. | တောင်းပန်ပါတယ်၊ နံပါတ် မှားသွားပါတယ်။
   運転手:
     - driver | sopir | ယာဉ်မောင်း
     - タクシー の 運転手[うんてんしゅ] に 住所[じゅうしょ] を 見[み]せました。: I showed the address to the taxi driver. | Saya menunjukkan alamat kepada sopir taksi. | တက္ကစီယာဉ်မောင်းကို လိပ်စာ ပြလိုက်ပါတယ်။
@@ -182,7 +182,7 @@ grammar:
   conditional-tara:
     means: if; once | kalau; setelah | …ရင်; …ပြီးရင်
     formation: plain past + ら | bentuk lampau biasa + ら | ရိုးရိုးအတိတ်ပုံစံ + ら
-    explain: たら means “if”, or “once” something has happened. Requests and plans can follow. Adjectives become かったら and nouns だったら. | たら berarti “kalau” atau “setelah” sesuatu terjadi. Boleh diikuti permintaan dan rencana. Kata sifat menjadi かったら, kata benda だったら. | たら က “…ရင်”၊ “…ပြီးရင်” ပါ။ နောက်မှာ တောင်းဆိုချက်၊ အစီအစဉ် လိုက်နိုင်ပါတယ်။ နာမဝိသေသနက かったら၊ နာမ်က だったら ဖြစ်ပါတယ်။
+    explain: たら means “if”, or “once” something has happened. Requests and plans can follow. い-adjectives take かったら; な-adjectives and nouns take だったら. | たら berarti “kalau” atau “setelah” sesuatu terjadi. Boleh diikuti permintaan dan rencana. Kata sifat い menjadi かったら; kata sifat な dan kata benda memakai だったら. | たら က “…ရင်”၊ “…ပြီးရင်” ပါ။ နောက်မှာ တောင်းဆိုချက်၊ အစီအစဉ် လိုက်နိုင်ပါတယ်။ い နာမဝိသေသနက かったら၊ な နာမဝိသေသနနဲ့ နာမ်က だったら ဖြစ်ပါတယ်။
     mistake:
       wrong: 安[やす]いたら、 買[か]います。
       right: 安[やす]かったら、 買[か]います。
@@ -284,7 +284,7 @@ grammar:
     neighbour:
       〜て も いい です か: That asks for permission. | Itu meminta izin. | အဲဒါက ခွင့်တောင်းတာပါ။
     examples:
-      - どこ で <乗[の]り換[か]えたら いい です か>。: Where should I change? | Sebaiknya saya berganti di mana? | ဘယ်မှာ ပြောင်းစီးရင် ကောင်းမလဲ။
+      - どこ で <乗[の]り換[か]えたら いい です か>。: Where should I change? | Sebaiknya saya berganti kereta di mana? | ဘယ်မှာ ပြောင်းစီးရင် ကောင်းမလဲ။
       - 誰[だれ] に <連絡[れんらく]したら いい です か>。: Who should I contact? | Sebaiknya saya menghubungi siapa? | ဘယ်သူ့ကို ဆက်သွယ်ရင် ကောင်းမလဲ။
       - 何時[なんじ] に うち を <出[で]たら いい です か>。: What time should I leave home? | Sebaiknya berangkat dari rumah pukul berapa? | အိမ်က ဘယ်နှနာရီ ထွက်ရင် ကောင်းမလဲ။
     exercises:
@@ -424,7 +424,7 @@ dialogues:
       - (min) じゃあ、 それ に します。 座[すわ]れます か。: I'll take that, then. Will I get a seat? | Kalau begitu, saya naik itu. Bisa duduk? | ဒါဆို အဲဒါ စီးမယ်။ ထိုင်ရမလား။
       - (woman) 座[すわ]れる かどうか 分[わ]かりません が、 座[すわ]って も 寝[ね]ないで ください ね。: I don't know if you will, but even if you do, don't fall asleep. | Entah bisa atau tidak, tetapi kalaupun duduk, jangan tertidur, ya. | ထိုင်ရမရ မသိပေမဲ့ ထိုင်ရရင်တောင် မအိပ်နဲ့နော်။
     questions:
-      - ask: Which train will Min take? | Min akan naik kereta apa? | မင်းဆန်း ဘယ်ရထား စီးမလဲ။
+      - ask: Which train will Min take? | Min akan naik kereta apa? | ကိုမင်း ဘယ်ရထား စီးမလဲ။
         right: 急行[きゅうこう]
         wrong:
           - 普通[ふつう]

@@ -375,10 +375,10 @@ passages:
     lines:
       - ¶ 小野[おの] さん、 実[じつ]は 今朝[けさ]、 台所[だいどころ] の 窓[まど] を 割[わ]って しまいました。: Mrs Ono, I'm afraid I broke the kitchen window this morning. | Bu Ono, sebenarnya tadi pagi saya tak sengaja memecahkan jendela dapur. | အိုနိုဆန်း၊ တကယ်တော့ ဒီမနက် မီးဖိုချောင်ပြတင်းကို ခွဲမိပါတယ်။
       - 固[かた]くて うまく 閉[し]まらなかった ので、 強[つよ]く 押[お]しすぎました。: It was stiff and wouldn't shut, so I pushed too hard. | Jendelanya seret dan sulit ditutup, jadi saya mendorong terlalu kuat. | ကျပ်ပြီး ပိတ်မရလို့ အားနဲ့ တွန်းလွန်းသွားပါတယ်။
-      - 大切[たいせつ] な 窓[まど] を 壊[こわ]して、 すみません。: I'm sorry for damaging your window. | Maaf sudah merusak jendela Ibu. | ပြတင်းပေါက် ဖျက်မိလို့ တောင်းပန်ပါတယ်။
-      - ¶ 床[ゆか] に 落[お]ちた ガラス は 袋[ふくろ] に 入[い]れて、 ベランダ の 隅[すみ] に 置[お]いて あります。: The glass from the floor is in a bag in the corner of the balcony. | Kaca yang jatuh sudah dikantongi dan ditaruh di pojok balkon. | ကြမ်းပေါ်ကျတဲ့ မှန်စတွေကို အိတ်ထဲထည့်ပြီး ဝရန်တာချောင်မှာ ထားထားပါတယ်။
+      - 窓[まど] を 壊[こわ]して、 本当[ほんとう] に すみません。: I'm really sorry for damaging the window. | Saya sungguh minta maaf sudah merusak jendelanya. | ပြတင်းပေါက် ဖျက်မိလို့ တကယ် တောင်းပန်ပါတယ်။
+      - ¶ 床[ゆか] に 落[お]ちた ガラス は 袋[ふくろ] に 入[い]れて、 ベランダ の 隅[すみ] に 置[お]いて あります。: The glass from the floor is in a bag in the corner of the balcony. | Kaca yang jatuh sudah dimasukkan ke kantong dan ditaruh di pojok balkon. | ကြမ်းပေါ်ကျတဲ့ မှန်စတွေကို အိတ်ထဲထည့်ပြီး ဝရန်တာချောင်မှာ ထားထားပါတယ်။
       - 窓[まど] には 紙[かみ] を 貼[は]って おきました。: I've taped paper over the window for now. | Jendelanya sementara saya tutup kertas. | ပြတင်းမှာ စက္ကူ ကပ်ထားလိုက်ပါတယ်။
-      - 修理[しゅうり] の 日[ひ] を 教[おし]えて ください。 ミン: Please tell me the day of the repair. Min | Tolong kabari hari perbaikannya. Min | ပြင်မယ့်ရက်ကို ပြောပြပေးပါ။ မင်း
+      - 修理[しゅうり] の 日[ひ] を 教[おし]えて ください。 ミン: Please tell me the day of the repair. Min | Tolong kabari hari perbaikannya. Min | ပြင်မယ့်ရက်ကို ပြောပြပေးပါ။ ကိုမင်း
     questions:
       - ask: Why did the window break? | Mengapa jendelanya pecah? | ပြတင်းပေါက် ဘာလို့ ကွဲတာလဲ။
         right: 強[つよ]く 押[お]した から
@@ -395,7 +395,7 @@ passages:
   party-room:
     title: Before the birthday party | Sebelum pesta ulang tahun | မွေးနေ့ပွဲ မတိုင်ခင်
     lines:
-      - ¶ アニ さん、 誕生日[たんじょうび] の パーティー の 準備[じゅんび] を おねがいします。: Ani, please get ready for the birthday party. | Ani, tolong siapkan pesta ulang tahunnya. | အာနီ၊ မွေးနေ့ပွဲအတွက် ပြင်ဆင်ပေးပါ။
+      - ¶ アニ さん、 誕生日[たんじょうび] の パーティー の 準備[じゅんび] を おねがいします。: Ani, please get things ready for the birthday party. | Ani, tolong siapkan pesta ulang tahunnya. | အာနီ၊ မွေးနေ့ပွဲအတွက် ပြင်ဆင်ပေးပါ။
       - いす は もう 並[なら]べて あります。 ケーキ も 買[か]って あります。: The chairs are set out and the cake is bought. | Kursi sudah ditata. Kue juga sudah dibeli. | ကုလားထိုင် စီထားပြီးပါပြီ။ ကိတ်လည်း ဝယ်ထားပါတယ်။
       - 真[ま]ん中[なか] の テーブル は 車[くるま]いす の 邪魔[じゃま] に なる ので、 隅[すみ] に 運[はこ]んで おいて ください。: The middle table is in the way of wheelchairs, so carry it to the corner. | Meja tengah menghalangi kursi roda, jadi pindahkan ke pojok. | အလယ်စားပွဲက ဘီးတပ်ကုလားထိုင်ကို ခံနေလို့ ချောင်ကို ရွှေ့ထားပါ။
       - ¶ 窓[まど] の そば の 暖房[だんぼう] は 故障[こしょう]して います。: The heater by the window is out of order. | Pemanas dekat jendela rusak. | ပြတင်းနားက အပူပေးစက် ပျက်နေပါတယ်။
@@ -445,7 +445,7 @@ dialogues:
       - (ani) 青木[あおき] さん、 さっき 掃除[そうじ] の 時[とき]、 この 時計[とけい] を 落[お]として しまいました。: Mr Aoki, I dropped this watch while cleaning just now. | Pak Aoki, tadi saat bersih-bersih saya menjatuhkan jam ini. | အာအိုကိဆန်း၊ စောစောက သန့်ရှင်းရေးလုပ်ရင်း ဒီနာရီကို ချမိပါတယ်။
       - (aoki) ガラス は 割[わ]れて いない ね。: The glass isn't broken. | Kacanya tidak pecah, ya. | မှန်တော့ မကွဲဘူးပဲ။
       - (ani) でも、 動[うご]かない んです。 壊[こわ]して、 すみません。: But it isn't going. I'm sorry I broke it. | Tapi tidak bergerak. Maaf saya merusaknya. | ဒါပေမဲ့ မသွားတော့ဘူး။ ဖျက်မိလို့ တောင်းပန်ပါတယ်။
-      - (aoki) 実[じつ]は、 三十年[さんじゅうねん] 前[まえ] から 止[と]まった まま な んだ。 富士山[ふじさん] で 落[お]として ね。: Actually it's been stopped for thirty years. I dropped it on Fuji. | Sebenarnya sudah mati sejak tiga puluh tahun lalu. Jatuh di Gunung Fuji. | တကယ်တော့ နှစ်သုံးဆယ်ကတည်းက ရပ်နေတာ။ ဖူဂျီတောင်မှာ ကျသွားလို့။
+      - (aoki) 実[じつ]は、 三十年[さんじゅうねん] 前[まえ] から 止[と]まった まま な んだ。 富士山[ふじさん] で 落[お]として ね。: Actually it's been stopped for thirty years. I dropped it on Fuji. | Sebenarnya sudah mati sejak tiga puluh tahun lalu. Jatuh di Gunung Fuji. | တကယ်တော့ လွန်ခဲ့တဲ့ နှစ်သုံးဆယ်ကတည်းက ရပ်နေတာ။ ဖူဂျီတောင်မှာ ကျသွားလို့။
       - (ani) 直[なお]さない んです か。: Won't you have it fixed? | Tidak dibetulkan? | မပြင်ဘူးလား။
       - (aoki) うん、 そのまま が いい んだ。 引[ひ]き出[だ]し に しまって おいて。: No, I like it as it is. Put it away in the drawer. | Tidak, begitu saja lebih baik. Simpan di laci, ya. | အင်း၊ ဒီအတိုင်းပဲ ကောင်းတယ်။ အံဆွဲထဲ သိမ်းထားလိုက်။
     questions:

@@ -24,7 +24,7 @@ words:
     - to boil (water) | merebus air | ရေနွေးတည်တယ်
     - お湯[ゆ] を 沸[わ]かして、 お茶[ちゃ] を 入[い]れます。: I boil water and make tea. | Saya merebus air lalu menyeduh teh. | ရေနွေးတည်ပြီး လက်ဖက်ခြောက် ခတ်ပါတယ်။
   濃い:
-    - strong (taste); deep (colour) | pekat | ပျစ်တဲ့; ရင့်တဲ့
+    - strong (taste); deep (colour) | pekat | အရသာပြင်းတဲ့; အရောင်ရင့်တဲ့
     - 眠[ねむ]い ので、 濃[こ]い コーヒー を 飲[の]みます。: I'm sleepy, so I'll have a strong coffee. | Karena mengantuk, saya minum kopi pekat. | အိပ်ငိုက်လို့ ကော်ဖီပြင်းပြင်း သောက်ပါမယ်။
   鍋:
     - cooking pot | panci | ဟင်းအိုး
@@ -72,7 +72,7 @@ words:
     - tasty (casual); skilful | sedap; jago | စားကောင်းတဲ့; တော်တဲ့
     - この ラーメン、 本当[ほんとう] に うまい ね。: This ramen is really tasty. | Ramen ini benar-benar sedap, ya. | ဒီရာမန် တကယ် စားကောင်းတယ်နော်။
   ほとんど:
-    - almost all; hardly | hampir semua; hampir tidak | အားလုံးနီးပါး
+    - almost all; hardly | hampir semua; hampir tidak | အားလုံးနီးပါး; မ…သလောက်
     - 忙[いそが]しい ので、 うち では ほとんど 料理[りょうり] を しません。: I'm busy, so I hardly cook at home. | Karena sibuk, saya hampir tidak pernah memasak di rumah. | အလုပ်များလို့ အိမ်မှာ မချက်သလောက်ပါပဲ။
   冷やす:
     - to chill | mendinginkan | အအေးခံတယ်
@@ -82,7 +82,7 @@ words:
     - フライパン で 肉[にく] を 焼[や]きます。: I cook the meat in a frying pan. | Saya memanggang daging di wajan. | ဒယ်ပြားနဲ့ အသား ကင်ပါတယ်။
   夕飯:
     - supper | santap malam | ညနေစာ
-    - 今晩[こんばん] の 夕飯[ゆうはん] は うどん に しましょう。: Let's have udon for supper tonight. | Makan malam nanti kita udon saja. | ဒီနေ့ ညနေစာကို အူဒွန် စားရအောင်။
+    - 今日[きょう] の 夕飯[ゆうはん] は うどん に しましょう。: Let's have udon for supper tonight. | Makan malam nanti kita udon saja. | ဒီနေ့ ညနေစာကို အူဒွန် စားရအောင်။
   しょっぱい:
     - salty | asin | ငန်တဲ့
     - 塩[しお] を 入[い]れすぎて、 しょっぱく なりました。: I added too much salt and it got salty. | Garamnya kebanyakan, jadi asin. | ဆားထည့်တာ များပြီး ငန်သွားပါတယ်။
@@ -225,13 +225,13 @@ grammar:
     slip: particle
     examples:
       - 台所[だいどころ] から カレー の <におい が します>。: There's a smell of curry from the kitchen. | Tercium aroma kari dari dapur. | မီးဖိုချောင်က ဟင်းနံ့ ရပါတယ်။
-      - この アイス は お茶[ちゃ] の <味[あじ] が します>。: This ice cream tastes of tea. | Es krim ini terasa teh. | ဒီရေခဲမုန့်က လက်ဖက်အရသာ ရပါတယ်။
+      - この アイス は お茶[ちゃ] の <味[あじ] が します>。: This ice cream tastes of tea. | Es krim ini rasanya seperti teh. | ဒီရေခဲမုန့်က လက်ဖက်အရသာ ရပါတယ်။
       - 外[そと] で 大[おお]きい <音[おと] が しました>。: There was a loud noise outside. | Terdengar bunyi keras di luar. | အပြင်မှာ အသံကျယ်ကျယ် ကြားလိုက်ရပါတယ်။
     exercises:
       - choose:
           ガス の におい <が> します。: I smell gas. | Tercium bau gas. | ဂတ်စ်နံ့ ရပါတယ်။
         wrong:
-          を: Nobody is doing the smell. | Bau bukan objek. | အနံ့က ကံပုဒ် မဟုတ်ပါဘူး။
+          を: The smell is not an object. | Bau bukan objek. | အနံ့က ကံပုဒ် မဟုတ်ပါဘူး။
           に: に する is choosing. | に する berarti memilih. | に する က ရွေးတာပါ။
       - choose:
           この 牛乳[ぎゅうにゅう] は 変[へん] な 味[あじ] が <します>。: This milk tastes strange. | Susu ini rasanya aneh. | ဒီနွားနို့က အရသာ ထူးဆန်းနေပါတယ်။
@@ -430,7 +430,7 @@ dialogues:
       - (ken) それ を おねがいします！: That, please! | Itu saja, tolong! | အဲဒါ ပေးပါ။
     questions:
       - ask: How does the dish compare with Ani's usual cooking? | Bagaimana masakan ini dibanding biasanya? | ဒီဟင်းက ခါတိုင်းနဲ့ ဘယ်လိုကွာလဲ။
-        right: Less spicy | Kurang pedas | အစပ် လျော့တယ်
+        right: Less spicy | Tak sepedas biasanya | အစပ် လျော့တယ်
         wrong:
           - Spicier | Lebih pedas | ပိုစပ်တယ်
           - Saltier | Lebih asin | ပိုငန်တယ်
@@ -438,14 +438,14 @@ dialogues:
       - ask: What will Ken drink? | Apa yang akan Ken minum? | ကဲန် ဘာသောက်မလဲ။
         right: 牛乳[ぎゅうにゅう]
         wrong:
-          - 氷[こおり] の 水[みず]
+          - 冷[つめ]たい 水[みず]
           - スープ
         evidence: 6
   rice-bread:
     title: What is it made from? | Dibuat dari apa? | ဘာနဲ့ လုပ်ထားတာလဲ
     scene: home
     lines:
-      - (ono) パン が 焼[や]けました よ。 ミン さん、 どうぞ。: The bread is done. Have some, Min. | Rotinya sudah matang. Silakan, Min. | ပေါင်မုန့် ကျက်ပြီ။ မင်းရေ၊ စားပါဦး။
+      - (ono) パン が 焼[や]けました よ。 ミン さん、 どうぞ。: The bread is done. Have some, Min. | Rotinya sudah matang. Silakan, Min. | ပေါင်မုန့် ကျက်ပြီ။ ကိုမင်းရေ၊ စားပါဦး။
       - (min) 柔[やわ]らかい です ね。 ご飯[はん] の 味[あじ] が します。: It's so soft. It tastes of rice. | Lembut, ya. Rasanya seperti nasi. | နူးညံ့လိုက်တာ။ ထမင်းအရသာ ရတယ်။
       - (ono) 米[こめ] から 作[つく]った んです。: I made it from rice. | Saya membuatnya dari beras. | ဆန်ကနေ လုပ်ထားတာလေ။
       - (min) 僕[ぼく] も 作[つく]って みたい です。 電子[でんし]レンジ で できます か。: I'd like to try making it. Can it be done in a microwave? | Saya juga ingin coba. Bisa dengan microwave? | ကျွန်တော်လည်း လုပ်ကြည့်ချင်တယ်။ မိုက်ခရိုဝေ့ဖ်နဲ့ ရလား။

@@ -10,7 +10,7 @@ words:
     - 私[わたし] の 夢[ゆめ] は 店[みせ] を 持[も]つ こと です。: My dream is to own a shop. | Impian saya adalah punya toko. | ကျွန်တော့် အိပ်မက်က ဆိုင်ပိုင်ဖို့ပါ။
   まじめ:
     - serious; diligent | tekun; serius | ရိုးသားကြိုးစားတဲ့
-    - 彼[かれ] は まじめ で、 一度[いちど] も 遅刻[ちこく]しません。: He is diligent and never once late. | Dia tekun dan tak pernah terlambat. | သူက ရိုးသားကြိုးစားပြီး တစ်ခါမှ နောက်မကျပါဘူး။
+    - 彼[かれ] は まじめ で、 一度[いちど] も 遅刻[ちこく]した こと が ありません。: He is diligent and has never once been late. | Dia tekun dan tak pernah terlambat. | သူက ရိုးသားကြိုးစားပြီး တစ်ခါမှ နောက်မကျဖူးပါဘူး။
   これから:
     - from now on | mulai sekarang | အခုကစပြီး
     - これから 毎日[まいにち] 新聞[しんぶん] を 読[よ]みます。: From now on I'll read the paper daily. | Mulai sekarang saya membaca koran tiap hari. | အခုကစပြီး နေ့တိုင်း သတင်းစာ ဖတ်ပါမယ်။
@@ -326,7 +326,7 @@ grammar:
   wonder-kana:
     means: I wonder | … ya? | …လား မသိဘူး
     formation: plain form + かな | bentuk biasa + かな | ရိုးရိုးပုံစံ + かな
-    explain: かな is a casual question, half to yourself. Nouns and な-adjectives drop だ. After the volitional form it means “maybe I'll”. | かな adalah pertanyaan santai, setengah kepada diri sendiri. だ dibuang. Setelah bentuk ajakan, artinya sedang menimbang. | ကိုယ့်ကိုယ်ကို မေးသလို ပြောတာပါ။ だ ကို ဖြုတ်ပါ။ “…စို့” ပုံစံနောက်မှာဆို “လုပ်ရင် ကောင်းမလား” ပါ။
+    explain: かな is a casual question, half to yourself. Nouns and な-adjectives drop だ. After the volitional form it means “maybe I'll”. | かな adalah pertanyaan santai, setengah kepada diri sendiri. Setelah kata benda dan kata sifat な, だ dibuang. Setelah bentuk ajakan, artinya sedang menimbang. | ကိုယ့်ကိုယ်ကို မေးသလို ပြောတာပါ။ နာမ်နဲ့ な နာမဝိသေသနမှာ だ ကို ဖြုတ်ပါ။ “…စို့” ပုံစံနောက်မှာဆို “လုပ်ရင် ကောင်းမလား” ပါ။
     mistake:
       wrong: 明日[あした] は 雨[あめ] だ かな。
       right: 明日[あした] は 雨[あめ] かな。
@@ -356,15 +356,15 @@ grammar:
         why: An い-adjective takes no だ. | Kata sifat い tidak memakai だ. | い နာမဝိသေသနမှာ だ မလိုပါဘူး။
 passages:
   my-dream:
-    title: Min's essay | Karangan Min | မင်းဆန်းရဲ့ စာစီစာကုံး
+    title: Min's essay | Karangan Min | ကိုမင်းရဲ့ စာစီစာကုံး
     lines:
-      - ¶ 私[わたし] の 夢[ゆめ] は、 いつか 静岡[しずおか] で ミャンマー 料理[りょうり] の 店[みせ] を 始[はじ]める こと です。: My dream is to start a Myanmar restaurant in Shizuoka some day. | Impian saya membuka restoran Myanmar di Shizuoka. | ကျွန်တော့်အိပ်မက်က ရှီဇူအိုကာမှာ မြန်မာစားသောက်ဆိုင် ဖွင့်ဖို့ပါ။
+      - ¶ 私[わたし] の 夢[ゆめ] は、 いつか 静岡[しずおか] で ミャンマー 料理[りょうり] の 店[みせ] を 始[はじ]める こと です。: My dream is to start a Myanmar restaurant in Shizuoka some day. | Impian saya adalah suatu hari membuka restoran Myanmar di Shizuoka. | ကျွန်တော့်အိပ်မက်က တစ်နေ့နေ့ ရှီဇူအိုကာမှာ မြန်မာစားသောက်ဆိုင် ဖွင့်ဖို့ပါ။
       - 最初[さいしょ] は 来年[らいねん] 工場[こうじょう] を やめよう と 思[おも]って いました。: At first I meant to quit the factory next year. | Awalnya saya berniat berhenti dari pabrik tahun depan. | အစက နောက်နှစ် စက်ရုံက ထွက်မလို့ပါ။
       - でも、 まだ 貯金[ちょきん] が 足[た]りない ので、 仕事[しごと] を 続[つづ]ける こと に しました。: But my savings aren't enough yet, so I decided to keep working. | Namun tabungan belum cukup, jadi saya memutuskan terus bekerja. | ဒါပေမဲ့ စုငွေ မလောက်သေးလို့ အလုပ်ဆက်လုပ်ဖို့ ဆုံးဖြတ်ပါတယ်။
       - ¶ 再来年[さらいねん]、 資格[しかく] を 取[と]る ため に 料理[りょうり] の 学校[がっこう] に 入学[にゅうがく]する 予定[よてい] です。: The year after next I plan to enter cookery school to get qualified. | Dua tahun lagi saya akan masuk sekolah masak untuk meraih sertifikat. | နောက်နှစ်နှစ်မှာ လက်မှတ်ရဖို့ အချက်အပြုတ်ကျောင်း တက်ပါမယ်။
       - 時間[じかん] が かかって も、 あきらめません。: Even if it takes time, I won't give up. | Meski lama, saya tidak akan menyerah. | အချိန်ကြာလည်း လက်မလျှော့ပါဘူး။
     questions:
-      - ask: What will Min do next year? | Apa yang Min lakukan tahun depan? | မင်းဆန်း နောက်နှစ် ဘာလုပ်မလဲ။
+      - ask: What will Min do next year? | Apa yang Min lakukan tahun depan? | ကိုမင်း နောက်နှစ် ဘာလုပ်မလဲ။
         right: 工場[こうじょう] で 働[はたら]く
         wrong:
           - 学校[がっこう] に 入[はい]る
@@ -379,7 +379,7 @@ passages:
   evening-class:
     title: A new evening class | Kelas malam baru | ညသင်တန်းသစ်
     lines:
-      - ¶ 来月[らいげつ] から、 試験[しけん] を 受[う]ける 人[ひと] の ため に 新[あたら]しい クラス を 作[つく]る こと に なりました。: From next month there will be a new class for exam takers. | Mulai bulan depan dibuka kelas baru untuk peserta ujian. | နောက်လကစပြီး စာမေးပွဲဖြေမယ့်သူတွေအတွက် အတန်းသစ် ဖွင့်ပါမယ်။
+      - ¶ 来月[らいげつ] から、 試験[しけん] を 受[う]ける 人[ひと] の ため に 新[あたら]しい クラス を 始[はじ]める こと に なりました。: From next month there will be a new class for exam takers. | Mulai bulan depan dibuka kelas baru untuk peserta ujian. | နောက်လကစပြီး စာမေးပွဲဖြေမယ့်သူတွေအတွက် အတန်းသစ် ဖွင့်ပါမယ်။
       - 火曜日[かようび] は 文法[ぶんぽう]、 木曜日[もくようび] は 会話[かいわ] と 発音[はつおん] の 予定[よてい] です。: Tuesday is grammar, and Thursday conversation and pronunciation. | Selasa tata bahasa, Kamis percakapan dan pelafalan. | အင်္ဂါမှာ သဒ္ဒါ၊ ကြာသပတေးမှာ စကားပြောနဲ့ အသံထွက်ပါ။
       - 予習[よしゅう] は しなくて も いい です が、 必[かなら]ず 復習[ふくしゅう]して ください。: You needn't prepare, but be sure to review. | Tidak perlu belajar sebelumnya, tetapi wajib mengulang. | ကြိုကြည့်စရာ မလိုပေမဲ့ မပျက်မကွက် ပြန်နွှေးပါ။
       - ¶ 興味[きょうみ] が ある 人[ひと] は、 金曜日[きんようび] までに 受付[うけつけ] で 申[もう]し込[こ]んで ください。: If interested, apply at reception by Friday. | Yang berminat, daftarlah di resepsionis paling lambat Jumat. | စိတ်ဝင်စားရင် သောကြာ နောက်ဆုံးထား ဧည့်ကြိုမှာ လျှောက်ပါ။

@@ -52,13 +52,13 @@ words:
     - 隣[となり] の 人[ひと] の 荷物[にもつ] を 預[あず]かって います。: I'm keeping a parcel for my neighbour. | Saya dititipi paket tetangga. | ဘေးအိမ်ရဲ့ ပစ္စည်းကို လက်ခံသိမ်းထားပါတယ်။
   息子:
     - son | anak laki-laki | သား
-    - 息子[むすこ] は 父[ちち] より 背[せ] が 高[たか]く なりました。: My son has grown taller than my father. | Anak laki-laki saya kini lebih tinggi daripada ayah saya. | သားက အဖေ့ထက် အရပ်ရှည်လာပါပြီ။
+    - 息子[むすこ] は 私[わたし] より 背[せ] が 高[たか]く なりました。: My son has grown taller than me. | Anak laki-laki saya kini lebih tinggi daripada saya. | သားက ကျွန်တော့်ထက် အရပ်ရှည်လာပါပြီ။
   遠慮:
     - holding back politely | sungkan | အားနာခြင်း
     - 遠慮[えんりょ]しないで、 たくさん 食[た]べて ください。: Don't hold back; eat plenty. | Jangan sungkan, makanlah yang banyak. | အားမနာဘဲ များများ စားပါ။
   たまに:
     - once in a while | sesekali | ရံဖန်ရံခါ
-    - いつも 歩[ある]きます が、 たまに バス に 乗[の]ります。: I usually walk, but once in a while I take the bus. | Biasanya saya berjalan, tetapi sesekali naik bus. | အမြဲ လမ်းလျှောက်ပေမဲ့ ရံဖန်ရံခါ ကားစီးပါတယ်။
+    - いつも 歩[ある]きます が、 たまに バス に 乗[の]ります。: I usually walk, but once in a while I take the bus. | Biasanya saya berjalan, tetapi sesekali naik bus. | ခါတိုင်း လမ်းလျှောက်ပေမဲ့ ရံဖန်ရံခါ ကားစီးပါတယ်။
   招待:
     - invitation | undangan | ဖိတ်ကြားခြင်း
     - 誕生日[たんじょうび] の パーティー に 友達[ともだち] を 招待[しょうたい]します。: I'm inviting friends to my birthday party. | Saya mengundang teman ke pesta ulang tahun. | မွေးနေ့ပွဲကို သူငယ်ချင်းတွေ ဖိတ်ပါမယ်။
@@ -125,7 +125,7 @@ kanji:
     - Wearing a pot <lid>, he plays <king>, <master> of the house. | Bermahkota <tutup panci>, ia berlagak <raja>, sang <tuan> rumah. | အိုး <အဖုံး> ဆောင်းပြီး <ဘုရင်> လုပ်နေသူက အိမ့် <သခင်> ပါ။
   親:
     - parent | orang tua | မိဘ
-    - Who would <stand> on a <tree> to <see> you come home? A <parent>. | Siapa yang <berdiri> di <pohon> untuk <melihat> kamu pulang? <orang tua>. | <သစ်ပင်> ပေါ် <မတ်တတ်ရပ်> ပြီး သားသမီးကို <မြင်> အောင် မျှော်သူက <မိဘ> ပါ။
+    - Who would <stand> on a <tree> to <see> you come home? A <parent>. | Siapa yang <berdiri> di <pohon> untuk <melihat> kamu pulang? <Orang tua>. | <သစ်ပင်> ပေါ် <မတ်တတ်ရပ်> ပြီး သားသမီးကို <မြင်> အောင် မျှော်သူက <မိဘ> ပါ။
   勉:
     - effort | usaha | ကြိုးစား
     - Nobody is <exempt> from using their own <power>. It takes <effort>. | Tak ada yang <bebas dari> keharusan memakai <tenaga>. Semua perlu <usaha>. | ဆင်းရဲက <ကင်းလွတ်> ဖို့ <အား> ထုတ်ပြီး <ကြိုးစား> ရပါတယ်။
@@ -207,17 +207,17 @@ grammar:
       〜て くれる: There the helper takes が. | Di situ penolong memakai が. | အဲဒီမှာ ကူညီသူက が ယူပါတယ်။
     slip: particle
     examples:
-      - ケン さん に 棚[たな] を <運[はこ]んで もらいました>。: I had Ken carry the shelves. | Saya dibantu Ken mengangkut rak. | ကဲန်ကို စင် သယ်ခိုင်းခဲ့ပါတယ်။
-      - 母[はは] に 薬[くすり] を <送[おく]って もらいます>。: I'll have my mother send medicine. | Saya minta Ibu mengirimkan obat. | အမေ့ကို ဆေး ပို့ခိုင်းပါမယ်။
+      - ケン さん に 棚[たな] を <運[はこ]んで もらいました>。: I had Ken carry the shelves. | Saya dibantu Ken mengangkut rak. | ကဲန်ကို အကူအညီတောင်းလို့ စင် သယ်ပေးခဲ့ပါတယ်။
+      - 母[はは] に 薬[くすり] を <送[おく]って もらいます>。: I'll have my mother send medicine. | Saya minta Ibu mengirimkan obat. | အမေ့ကို ဆေး ပို့ပေးဖို့ အကူအညီတောင်းပါမယ်။
       - 代[か]わり に <行[い]って もらえません> か。: Could you go in my place? | Bisakah pergi menggantikan saya? | ကိုယ်စား သွားပေးနိုင်မလား။
     exercises:
       - choose:
-          私[わたし] は 先生[せんせい] <に> 作文[さくぶん] を 見[み]て もらいました。: I had my teacher check my essay. | Karangan saya diperiksakan oleh guru. | ဆရာ့ကို စာစီစာကုံး စစ်ပေးဖို့ အကူအညီယူခဲ့ပါတယ်။
+          私[わたし] は 先生[せんせい] <に> 作文[さくぶん] を 見[み]て もらいました。: I had my teacher check my essay. | Karangan saya diperiksa oleh guru. | ဆရာ့ကို စာစီစာကုံး စစ်ပေးဖို့ အကူအညီယူခဲ့ပါတယ်။
         wrong:
           が: が goes with くれる. | が dipakai dengan くれる. | が က くれる နဲ့ပါ။
           を: The essay is the object. | Objeknya karangan. | ကံပုဒ်က စာစီစာကုံးပါ။
       - choose:
-          私[わたし] は 姉[あね] に 髪[かみ] を 切[き]って <もらいました>。: I had my sister cut my hair. | Rambut saya dipotongkan Kakak. | အစ်မကို ဆံပင် ညှပ်ခိုင်းခဲ့ပါတယ်။
+          私[わたし] は 姉[あね] に 髪[かみ] を 切[き]って <もらいました>。: I had my sister cut my hair. | Rambut saya dipotongkan Kakak. | ကျွန်မ အစ်မရဲ့ အကူအညီနဲ့ ဆံပင် ညှပ်ခဲ့ပါတယ်။
         wrong:
           あげました: Then I did the cutting. | Berarti saya yang memotong. | ဒါဆို ကိုယ်က ညှပ်ပေးတာပါ။
           くれました: I can't be its subject. | Saya tidak bisa jadi subjeknya. | ကိုယ်က ကတ္တား မဖြစ်နိုင်ပါဘူး။
@@ -240,15 +240,15 @@ grammar:
     examples:
       - 私[わたし] は ケン さん に 料理[りょうり] を 教[おし]えて <あげました>。: I taught Ken to cook. | Saya mengajari Ken memasak. | ကဲန်ကို ဟင်းချက် သင်ပေးခဲ့ပါတယ်။
       - ケン さん は 私[わたし] に 漢字[かんじ] を 教[おし]えて <くれました>。: Ken taught me kanji. | Ken mengajari saya kanji. | ကဲန်က ကျွန်မကို ခန်းဂျီး သင်ပေးပါတယ်။
-      - ケン さん は 私[わたし] の 父[ちち] に バイク を 直[なお]して <もらいました>。: Ken had my father fix his motorbike. | Motor Ken dibetulkan ayah saya. | ကဲန်က ကျွန်မအဖေကို ဆိုင်ကယ် ပြင်ခိုင်းပါတယ်။
+      - ケン さん は 私[わたし] の 父[ちち] に バイク を 直[なお]して <もらいました>。: Ken had my father fix his motorbike. | Motor Ken dibetulkan ayah saya. | ကဲန်က ကျွန်မအဖေရဲ့ အကူအညီနဲ့ ဆိုင်ကယ် ပြင်ခဲ့ပါတယ်။
     exercises:
       - choose:
-          娘[むすめ] が 私[わたし] の 絵[え] を 描[か]いて <くれました>。: My daughter drew a picture of me for me. | Putri saya menggambarkan wajah saya. | သမီးက ကျွန်မပုံကို ဆွဲပေးပါတယ်။
+          娘[むすめ] が 私[わたし] の 絵[え] を 描[か]いて <くれました>。: My daughter drew my portrait for me. | Putri saya membuatkan gambar diri saya. | သမီးက ကျွန်မပုံကို ဆွဲပေးပါတယ်။
         wrong:
           あげました: The favour came to me. | Kebaikannya untuk saya. | ကိုယ့်အတွက် လုပ်ပေးတာပါ။
           もらいました: She did the drawing. | Dia yang menggambar. | သမီးက ဆွဲသူပါ။
       - choose:
-          私[わたし] は 駅員[えきいん] に かばん を 探[さが]して <もらいました>。: I had the station staff look for my bag. | Tas saya dicarikan petugas stasiun. | ဘူတာဝန်ထမ်းကို အိတ် ရှာခိုင်းခဲ့ပါတယ်။
+          私[わたし] は 駅員[えきいん] に かばん を 探[さが]して <もらいました>。: I had the station staff look for my bag. | Tas saya dicarikan petugas stasiun. | ဘူတာဝန်ထမ်းကို အိတ် ရှာပေးဖို့ အကူအညီယူခဲ့ပါတယ်။
         wrong:
           あげました: Then I did the looking. | Berarti saya yang mencari. | ဒါဆို ကိုယ်က ရှာပေးတာပါ။
           くれました: I can't be its subject. | Saya tidak bisa jadi subjeknya. | ကိုယ်က ကတ္တား မဖြစ်နိုင်ပါဘူး။
@@ -257,7 +257,7 @@ grammar:
         error: くれる
         why: My own favour takes あげる. | Kebaikan dari saya memakai あげる. | ကိုယ်က လုပ်ပေးရင် あげる ပါ။
       - order:
-          <親[した]しい / 友達[ともだち] が / 来[き]て / くれました>。: A close friend came for me. | Teman akrab datang untuk saya. | ရင်းနှီးတဲ့ သူငယ်ချင်း လာပေးပါတယ်။
+          <親[した]しい / 友達[ともだち] が / 来[き]て / くれました>。: A close friend was kind enough to come. | Teman akrab datang untuk saya. | ရင်းနှီးတဲ့ သူငယ်ချင်း လာပေးပါတယ်။
   te-kurete-arigatou:
     means: thank you for doing | terima kasih sudah … | …ပေးလို့ ကျေးဇူးတင်ပါတယ်
     formation: て-form + くれて + ありがとう | bentuk て + くれて + ありがとう | て ပုံစံ + くれて + ありがとう
@@ -339,7 +339,7 @@ grammar:
       - choose:
           ここ に いて。 かさ を 取[と]って <くる> から。: Stay here. I'll fetch an umbrella and come back. | Tunggu di sini. Aku ambil payung lalu kembali. | ဒီမှာနေ။ ထီး သွားယူပြီး ပြန်လာမယ်။
         wrong:
-          いく: いく moves away for good. | いく berarti menjauh. | いく က ထွက်သွားတာပါ။
+          いく: いく moves away, with no coming back implied. | いく berarti menjauh. | いく က ထွက်သွားတာပါ။
           ある: ある is a state. | ある adalah keadaan. | ある က အခြေအနေပါ။
       - choose:
           ごみ を <捨[す]てて> きます。: I'll just go and throw out the rubbish. | Saya buang sampah dulu. | အမှိုက် သွားပစ်လိုက်ဦးမယ်။
@@ -354,12 +354,12 @@ grammar:
           <はがき / を / 出[だ]して / きます>。: I'll go and post a card. | Saya kirim kartu pos dulu. | ပို့စကတ် သွားထည့်လိုက်ဦးမယ်။
 passages:
   cat-sitting:
-    title: While I am away | Selama saya pergi | မရှိတုန်း
+    title: While Mrs Ono is away | Selama Bu Ono pergi | အိုနိုဆန်း အိမ်မှာ မရှိတုန်း
     lines:
       - ¶ アニ さん、 娘[むすめ] の 引[ひ]っ越[こ]し の お祝[いわ]い で、 土曜日[どようび] は 留守[るす] に します。: Ani, I'll be away on Saturday to celebrate my daughter's move. | Ani, Sabtu saya pergi merayakan pindahan putri saya. | အာနီ၊ သမီးရဲ့ အိမ်တက်ပွဲကြောင့် စနေနေ့ အိမ်မှာ မရှိပါဘူး။
       - 孫[まご] は 用事[ようじ] が ある ので、 代[か]わり に モチ の 世話[せわ] を して ほしい んです。: My grandson is busy, so I'd like you to look after Mochi instead. | Cucu saya ada keperluan, jadi tolong gantikan mengurus Mochi. | မြေးက ကိစ္စရှိလို့ သူ့ကိုယ်စား မိုချီကို ကြည့်ပေးစေချင်ပါတယ်။
       - 朝[あさ] は 私[わたし] が えさ を あげて おきます から、 夕方[ゆうがた] だけ おねがいします。: I'll feed him in the morning, so just the evening, please. | Pagi saya yang memberi makan, jadi sore saja. | မနက်စာ ကျွေးခဲ့မှာမို့ ညနေပဲ ကျွေးပေးပါ။
-      - ¶ 午後[ごご] に 米[こめ] が 届[とど]きます が、 ミン さん が 預[あず]かって くれます。: Rice arrives in the afternoon, but Min will take it in. | Siangnya beras datang, tetapi Min yang menerimanya. | နေ့လယ် ဆန်ရောက်မှာကို မင်းဆန်းက လက်ခံပေးပါမယ်။
+      - ¶ 午後[ごご] に 米[こめ] が 届[とど]きます が、 ミン さん が 預[あず]かって くれます。: Rice arrives in the afternoon, but Min will take it in. | Siangnya beras datang, tetapi Min yang menerimanya. | နေ့လယ် ဆန်ရောက်မှာကို ကိုမင်းက လက်ခံပေးပါမယ်။
       - お礼[れい] に お菓子[かし] を 買[か]って きます ね。: I'll bring you back sweets as thanks. | Sebagai terima kasih, saya belikan kue. | ကျေးဇူးဆပ်ဖို့ မုန့် ဝယ်ခဲ့မယ်နော်။
     questions:
       - ask: What is Ani asked to do? | Ani diminta apa? | အာနီကို ဘာခိုင်းတာလဲ။
@@ -375,11 +375,11 @@ passages:
           - 隣[となり] の ミン さん
         evidence: 2
   thank-you:
-    title: A thank-you letter | Surat terima kasih | ကျေးဇူးတင်စာ
+    title: Min's thank-you letter | Surat terima kasih dari Min | ကိုမင်းရဲ့ ကျေးဇူးတင်စာ
     lines:
       - ¶ 石川[いしかわ] さん、 この間[あいだ] は 招待[しょうたい]して くださって、 ありがとうございます。: Mr Ishikawa, thank you for inviting me the other day. | Pak Ishikawa, terima kasih atas undangannya tempo hari. | အီရှိကာဝါဆန်း၊ ဟိုနေ့က ဖိတ်ပေးလို့ ကျေးဇူးတင်ပါတယ်။
-      - 道[みち] に 迷[まよ]った 時[とき]、 息子[むすこ] さん が 迎[むか]え に 来[き]て くれて、 助[たす]かりました。: When I got lost, it was a great help that your son came for me. | Saat tersesat, saya tertolong karena putra Bapak menjemput. | လမ်းပျောက်တုန်း သားက လာကြိုပေးလို့ အဆင်ပြေသွားပါတယ်။
-      - 奥[おく]さん には 魚[さかな] の 切[き]り方[かた] を 丁寧[ていねい] に 教[おし]えて もらいました。: Your wife carefully taught me how to cut fish. | Istri Bapak mengajari saya memotong ikan dengan teliti. | ဇနီးဆီက ငါးလှီးနည်း သေချာ သင်ခဲ့ရပါတယ်။
+      - 道[みち] に 迷[まよ]った 時[とき]、 息子[むすこ] さん が 迎[むか]え に 来[き]て くれて、 助[たす]かりました。: When I got lost, it was a great help that your son came for me. | Saat tersesat, saya tertolong karena putra Bapak menjemput. | လမ်းပျောက်တုန်း အီရှိကာဝါဆန်းရဲ့ သားက လာကြိုပေးလို့ အဆင်ပြေသွားပါတယ်။
+      - 奥[おく]さん には 魚[さかな] の 切[き]り方[かた] を 丁寧[ていねい] に 教[おし]えて もらいました。: Your wife carefully taught me how to cut fish. | Istri Bapak mengajari saya memotong ikan dengan teliti. | အီရှိကာဝါဆန်းရဲ့ ဇနီးဆီက ငါးလှီးနည်း သေချာ သင်ခဲ့ရပါတယ်။
       - ¶ 今度[こんど] は 私[わたし] が ミャンマー の 料理[りょうり] を 作[つく]ります。 都合[つごう] の いい 日[ひ] を 教[おし]えて ください。: Next time I'll cook Myanmar food. Please tell me a day that suits you. | Lain kali saya yang memasak masakan Myanmar. Kabari hari yang cocok. | နောက်တစ်ခါ မြန်မာဟင်း ချက်ပါမယ်။ အဆင်ပြေမယ့်ရက် ပြောပေးပါ။
     questions:
       - ask: Who helped when Min got lost? | Siapa yang menolong saat Min tersesat? | လမ်းပျောက်တုန်း ဘယ်သူ ကူညီလဲ။
@@ -388,7 +388,7 @@ passages:
           - 奥[おく]さん
           - 石川[いしかわ] さん
         evidence: 2
-      - ask: What does Min want to know? | Apa yang ingin Min ketahui? | မင်းဆန်းက ဘာသိချင်လဲ။
+      - ask: What does Min want to know? | Apa yang ingin Min ketahui? | ကိုမင်းက ဘာသိချင်လဲ။
         right: 来[こ]られる 日[ひ]
         wrong:
           - 好[す]き な 料理[りょうり]
@@ -402,7 +402,7 @@ dialogues:
       - (min) アニ さん、 留守[るす] の 時[とき] に 荷物[にもつ] が 届[とど]きました よ。: Ani, a parcel came while you were out. | Ani, ada paket datang saat kamu pergi. | အာနီ၊ မရှိတုန်း ပါဆယ် ရောက်တယ်။
       - (ani) 預[あず]かって くれて ありがとう。 母[はは] が 送[おく]って くれた んです。: Thanks for keeping it. My mother sent it. | Terima kasih sudah menyimpankan. Kiriman Ibu. | သိမ်းပေးလို့ ကျေးဇူးပါ။ အမေ ပို့ပေးတာ။
       - (min) 重[おも]い です よ。 二階[にかい] まで 運[はこ]びましょう か。: It's heavy. Shall I carry it upstairs? | Berat, lho. Saya angkut ke lantai dua? | လေးတယ်နော်။ ဒုတိယထပ်အထိ သယ်ပေးရမလား။
-      - (ani) 助[たす]かります。 中[なか] は コーヒー と お菓子[かし] です。 お礼[れい] に どちら か どうぞ。: That would help. It's coffee and sweets. Take one or the other as thanks. | Sangat membantu. Isinya kopi dan kue. Pilih satu sebagai terima kasih. | ကျေးဇူးပါ။ ကော်ဖီနဲ့ မုန့်တွေပါ။ တစ်မျိုးမျိုး ယူပါ။
+      - (ani) 助[たす]かります。 中[なか] は コーヒー と お菓子[かし] です。 お礼[れい] に どちら か どうぞ。: That would help. It's coffee and sweets. Take one or the other as thanks. | Sangat membantu. Isinya kopi dan kue. Pilih satu sebagai terima kasih. | ကျေးဇူးပါ။ ကော်ဖီနဲ့ မုန့်တွေပါ။ ကျေးဇူးတုံ့ပြန်တဲ့အနေနဲ့ တစ်မျိုးမျိုး ယူပါ။
       - (min) コーヒー は 飲[の]めない ので…。 でも、 いい んです か。: I can't drink coffee, so… But are you sure? | Saya tidak bisa minum kopi… Tapi boleh? | ကော်ဖီ မသောက်နိုင်လို့…။ ဒါပေမဲ့ ရလို့လား။
       - (ani) 遠慮[えんりょ]しないで。 全部[ぜんぶ] 辛[から]い お菓子[かし] です けど。: Don't be shy. They're all spicy, though. | Jangan sungkan. Tapi kuenya pedas semua. | အားမနာပါနဲ့။ မုန့်က အကုန် စပ်တော့ စပ်တယ်။
     questions:
@@ -412,7 +412,7 @@ dialogues:
           - ミン の お母[かあ]さん
           - アニ の お姉[ねえ]さん
         evidence: 2
-      - ask: What will Min get? | Min akan mendapat apa? | မင်းဆန်း ဘာရမလဲ။
+      - ask: What will Min get? | Min akan mendapat apa? | ကိုမင်း ဘာရမလဲ။
         right: お菓子[かし]
         wrong:
           - コーヒー

@@ -134,9 +134,9 @@ kanji:
     - One <bow>, then another, gets coated in <ice> and turns <weak>. | Dua <busur> berlapis <es> menjadi <lemah>. | <လေး> နှစ်လက် <ရေခဲ> ကပ်ပြီး <အားနည်း> သွားပါတယ်။
 grammar:
   kamoshirenai:
-    means: might | mungkin saja | …ချင် …နိုင်တယ်
+    means: might | mungkin saja | …တာ ဖြစ်နိုင်တယ်
     formation: plain form + かもしれない | bentuk biasa + かもしれない | ရိုးရိုးပုံစံ + かもしれない
-    explain: Something is possible, but you aren't sure. Nouns and な-adjectives drop だ. The polite form is かもしれません. | Sesuatu mungkin terjadi, tetapi belum pasti. だ dibuang. Bentuk sopannya かもしれません. | ဖြစ်နိုင်ပေမဲ့ မသေချာတာပါ။ だ ကို ဖြုတ်ပါ။ ယဉ်ကျေးပုံက かもしれません ပါ။
+    explain: Something is possible, but you aren't sure. Nouns and な-adjectives drop だ. The polite form is かもしれません. | Sesuatu mungkin terjadi, tetapi belum pasti. Setelah kata benda dan kata sifat な, だ dibuang. Bentuk sopannya かもしれません. | ဖြစ်နိုင်ပေမဲ့ မသေချာတာပါ။ နာမ်နဲ့ な နာမဝိသေသနမှာ だ ကို ဖြုတ်ပါ။ ယဉ်ကျေးပုံက かもしれません ပါ။
     mistake:
       wrong: 風邪[かぜ] だ かもしれません。
       right: 風邪[かぜ] かもしれません。
@@ -145,7 +145,7 @@ grammar:
       〜でしょう: でしょう is more certain. | でしょう lebih yakin. | でしょう က ပိုသေချာပါတယ်။
     examples:
       - インフルエンザ <かもしれません>。: It might be flu. | Mungkin saja influenza. | တုပ်ကွေး ဖြစ်နိုင်ပါတယ်။
-      - 明日[あした] は 行[い]けない <かもしれない>。: I might not be able to go tomorrow. | Besok mungkin aku tidak bisa pergi. | မနက်ဖြန် မသွားနိုင်တာ ဖြစ်နိုင်တယ်။
+      - 明日[あした] は 行[い]けない <かもしれない>。: I might not be able to go tomorrow. | Besok mungkin aku tidak bisa pergi. | မနက်ဖြန် သွားနိုင်ချင်မှ သွားနိုင်မယ်။
       - 注射[ちゅうしゃ] は 少[すこ]し 痛[いた]い <かもしれません>。: The injection might hurt a little. | Suntikannya mungkin agak sakit. | ဆေးထိုးတာ နည်းနည်း နာနိုင်ပါတယ်။
     exercises:
       - choose:
@@ -175,7 +175,7 @@ grammar:
     neighbour:
       〜ため に: It follows an action you control. | Ini mengikuti tindakan yang Anda kendalikan. | ဒါက ကိုယ်ထိန်းချုပ်နိုင်တဲ့ လုပ်ရပ်နဲ့ တွဲပါတယ်။
     examples:
-      - よく 眠[ねむ]れる <ように>、 部屋[へや] を 暗[くら]く します。: I darken the room so that I can sleep well. | Kamar saya gelapkan supaya bisa tidur nyenyak. | အိပ်ပျော်အောင် အခန်းကို မှောင်ထားပါတယ်။
+      - よく 眠[ねむ]れる <ように>、 部屋[へや] を 暗[くら]く します。: I darken the room so that I can sleep well. | Kamar saya gelapkan supaya bisa tidur nyenyak. | အိပ်ပျော်အောင် အခန်းကို မှောင်အောင် လုပ်ပါတယ်။
       - 風邪[かぜ] を 引[ひ]かない <ように>、 手[て] を 洗[あら]います。: I wash my hands so as not to catch a cold. | Saya mencuci tangan supaya tidak pilek. | အအေးမမိအောင် လက်ဆေးပါတယ်။
       - 熱[ねつ] が 下[さ]がる <ように>、 首[くび] を 冷[ひ]やしました。: I cooled my neck so the fever would drop. | Leher saya kompres supaya demam turun. | အဖျားကျအောင် လည်ပင်းကို အအေးပေးခဲ့ပါတယ်။
     exercises:
@@ -221,7 +221,7 @@ grammar:
           食[た]べる: This is trying to eat them. | Ini berusaha makan. | ဒါက စားဖြစ်အောင်ပါ။
           食[た]べなくて: Use the ない form. | Pakai bentuk ない. | ない ပုံစံ သုံးပါ။
       - type:
-          もう <遅[おく]れない> ように します。: I'll try not to be late again. | Saya usahakan tidak terlambat lagi. | နောက် နောက်မကျအောင် ဂရုစိုက်ပါမယ်။
+          もう <遅[おく]れない> ように します。: I'll try not to be late again. | Saya usahakan tidak terlambat lagi. | နောက်တစ်ခါ နောက်မကျအောင် ဂရုစိုက်ပါမယ်။
         from: 遅[おく]れる
         why: Drop る and add ない. | Buang る, tambah ない. | る ဖြုတ်ပြီး ない ထည့်ပါ။
       - order:
@@ -355,7 +355,7 @@ passages:
   check-up:
     title: Before your check-up | Sebelum pemeriksaan | ဆေးမစစ်ခင်
     lines:
-      - ¶ 金曜日[きんようび] の 朝[あさ]、 体重[たいじゅう] を 測[はか]って から、 血[ち] と 胃[い] の 検査[けんさ] を します。: On Friday morning we weigh you, then test your blood and stomach. | Jumat pagi, setelah ditimbang, darah dan lambung Anda diperiksa. | သောကြာမနက် ကိုယ်အလေးချိန်ပြီးရင် သွေးနဲ့ အစာအိမ် စစ်ပါမယ်။
+      - ¶ 金曜日[きんようび] の 朝[あさ]、 体重[たいじゅう] を 測[はか]って から、 血[ち] と 胃[い] の 検査[けんさ] を します。: On Friday morning we weigh you, then test your blood and stomach. | Jumat pagi, setelah ditimbang, darah dan lambung Anda diperiksa. | သောကြာမနက် ကိုယ်အလေးချိန် ချိန်ပြီးရင် သွေးနဲ့ အစာအိမ် စစ်ပါမယ်။
       - 胃[い] の 中[なか] が よく 見[み]える ように、 前[まえ] の 晩[ばん] から 何[なに] も 食[た]べない ように して ください。: So that we can see your stomach clearly, eat nothing from the night before. | Supaya lambung terlihat jelas, jangan makan sejak malam sebelumnya. | အစာအိမ်ကို မြင်ရအောင် အရင်ညကတည်းက ဘာမှ မစားပါနဲ့။
       - 水[みず] は 飲[の]んで も いい です が、 牛乳[ぎゅうにゅう] や コーヒー は いけません。: Water is fine, but not milk or coffee. | Air boleh, tetapi susu dan kopi tidak. | ရေ သောက်လို့ရပေမဲ့ နို့နဲ့ ကော်ဖီ မရပါဘူး။
       - ¶ 薬[くすり] で 具合[ぐあい] が 悪[わる]く なる かもしれません。 アレルギー が ある 人[ひと] は、 木曜日[もくようび] までに 連絡[れんらく]して ください。: The medicine might make you unwell. If you have allergies, tell us by Thursday. | Obatnya mungkin membuat tidak enak badan. Yang alergi, kabari paling lambat Kamis. | ဆေးကြောင့် နေမကောင်း ဖြစ်နိုင်ပါတယ်။ ဓာတ်မတည့်သူများ ကြာသပတေး နောက်ဆုံးထား အကြောင်းကြားပါ။
