@@ -82,7 +82,7 @@ reading:
   - lines:
       - カメラ は エマ さん の です。
       - スマホ は ミン さん の です。
-    ask: What is Min's? | Mana milik Min? | မင်းရဲ့ဟာက ဘာလဲ။
+    ask: What is Min's? | Mana milik Min? | ကိုမင်းရဲ့ဟာက ဘာလဲ။
     right: the phone | ponsel | ဖုန်း
     wrong:
       - the camera | kamera | ကင်မရာ
@@ -212,7 +212,7 @@ reading:
   - lines:
       - きっぷ は ミン さん の です。
       - かぎ は おの さん の です。
-    ask: What is Min's? | Mana milik Min? | မင်းရဲ့ဟာက ဘာလဲ။
+    ask: What is Min's? | Mana milik Min? | ကိုမင်းရဲ့ဟာက ဘာလဲ။
     right: a ticket | karcis | လက်မှတ်
     wrong:
       - the key | kunci | သော့
@@ -242,7 +242,7 @@ reading:
   - lines:
       - ケーキ は アニ さん、どうぞ。
       - アイス は ミン さん、どうぞ。
-    ask: What is Min's? | Mana milik Min? | မင်းရဲ့ဟာက ဘာလဲ။
+    ask: What is Min's? | Mana milik Min? | ကိုမင်းရဲ့ဟာက ဘာလဲ။
     right: ice cream | es krim | ရေခဲမုန့်
     wrong:
       - cake | kue tar | ကိတ်မုန့်
@@ -735,7 +735,7 @@ listening:
   - lines:
       - (woman) ミン さん の べんとう は どれ です か。
       - (man) べんとう じゃありません。ミン さん の は パン です。
-    ask: What is Min's? | Mana milik Min? | မင်းရဲ့ဟာက ဘာလဲ။
+    ask: What is Min's? | Mana milik Min? | ကိုမင်းရဲ့ဟာက ဘာလဲ။
     right: bread | roti | ပေါင်မုန့်
     wrong:
       - a boxed lunch | bekal | ထမင်းဘူး
@@ -907,7 +907,7 @@ listening:
   - lines:
       - (man) ケン さん の は ラーメン です。ミン さん の は べんとう です。
       - (woman) はい、どうぞ。
-    ask: What is Min's? | Mana milik Min? | မင်းရဲ့ဟာက ဘာလဲ။
+    ask: What is Min's? | Mana milik Min? | ကိုမင်းရဲ့ဟာက ဘာလဲ။
     right: a boxed lunch | bekal | ထမင်းဘူး
     wrong:
       - ramen | ramen | ရာမန်

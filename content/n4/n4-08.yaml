@@ -344,7 +344,7 @@ grammar:
           動[うご]かす: This tells him to run it. | Ini menyuruh menjalankan. | ဒါက မောင်းခိုင်းတာပါ။
           動[うご]かす な: An order can't precede ように. | Perintah tidak bisa sebelum ように. | ように ရှေ့မှာ အမိန့် မလာပါဘူး။
       - choose:
-          ミン さん <に> 来[く]る ように 言[い]って ください。: Please tell Min to come. | Tolong suruh Min datang. | မင်းဆန်းကို လာဖို့ ပြောပေးပါ။
+          ミン さん <に> 来[く]る ように 言[い]って ください。: Please tell Min to come. | Tolong suruh Min datang. | ကိုမင်းကို လာဖို့ ပြောပေးပါ။
         wrong:
           を: The listener takes に. | Yang diberi tahu memakai に. | အပြောခံရသူမှာ に သုံးပါတယ်။
           で: で doesn't mark a listener. | で tidak menandai pendengar. | で က နားထောင်သူကို မပြပါဘူး။
@@ -391,7 +391,7 @@ passages:
           - 機械[きかい] が 動[うご]いて いた から
           - 道具[どうぐ] が 壊[こわ]れて いた から
         evidence: 3
-      - ask: What should Min do next time? | Lain kali Min harus apa? | နောက်တစ်ခါ မင်းဆန်း ဘာလုပ်ရမလဲ။
+      - ask: What should Min do next time? | Lain kali Min harus apa? | နောက်တစ်ခါ ကိုမင်း ဘာလုပ်ရမလဲ။
         right: 道具[どうぐ] で 取[と]る
         wrong:
           - 手袋[てぶくろ] を して 取[と]る

@@ -406,7 +406,7 @@ dialogues:
       - (woman) よく 似合[にあ]います よ。 九千円[きゅうせんえん] です が、 現金[げんきん] なら 八千円[はっせんえん] です。: It suits you. It's 9,000 yen, or 8,000 in cash. | Cocok sekali. Harganya 9.000 yen, kalau tunai 8.000. | သိပ်လိုက်ပါတယ်။ ယန်းကိုးထောင်ပါ၊ ငွေသားဆို ရှစ်ထောင်ပါ။
       - (min) 千円[せんえん] も 違[ちが]う んです か。 現金[げんきん] で 払[はら]います。: A whole thousand yen less? I'll pay cash. | Bedanya sampai seribu yen? Saya bayar tunai. | တစ်ထောင်တောင် ကွာတာလား။ ငွေသားနဲ့ ပေးမယ်။
     questions:
-      - ask: Which colour does Min buy? | Min membeli warna apa? | မင်းဆန်း ဘာအရောင် ဝယ်လဲ။
+      - ask: Which colour does Min buy? | Min membeli warna apa? | ကိုမင်း ဘာအရောင် ဝယ်လဲ။
         right: 赤[あか]
         wrong:
           - 黒[くろ]

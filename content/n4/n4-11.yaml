@@ -439,7 +439,7 @@ dialogues:
       - (emma) 電車[でんしゃ] が 止[と]まって いて、 先生[せんせい] が 来[こ]られない ので、 中止[ちゅうし] らしい です。: The trains have stopped and the teacher can't come, so apparently it's off. | Kereta berhenti dan guru tak bisa datang, jadi kabarnya batal. | ရထားရပ်နေလို့ ဆရာ မလာနိုင်တာနဲ့ ဖျက်တယ် ဆိုပဲ။
       - (min) えっ。 今日[きょう] は 宿題[しゅくだい] を 全部[ぜんぶ] やった んです よ。: What? And today I did all my homework! | Hah? Padahal hari ini PR saya selesai semua. | ဟင်။ ဒီနေ့မှ အိမ်စာ အကုန် လုပ်ထားတာဗျ။
     questions:
-      - ask: What broke at Min's? | Apa yang pecah di rumah Min? | မင်းဆန်းရဲ့အိမ်မှာ ဘာကွဲသလဲ။
+      - ask: What broke at Min's? | Apa yang pecah di rumah Min? | ကိုမင်းရဲ့အိမ်မှာ ဘာကွဲသလဲ။
         right: 皿[さら]
         wrong:
           - 窓[まど]

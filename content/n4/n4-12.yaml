@@ -442,7 +442,7 @@ dialogues:
       - (ono) あら。 それで モチ が 晩[ばん]ご飯[はん] を 食[た]べなかった の ね。: Oh dear. So that's why Mochi didn't eat any supper. | Aduh. Pantas Mochi tidak makan malam. | အို။ အဲဒါကြောင့် မိုချီ ညစာ မစားတာကိုး။
       - (min) 泥棒[どろぼう] が 見[み]つかりました ね。 警察[けいさつ] は 呼[よ]びません よ。: The thief is found. I won't call the police. | Pencurinya ketemu. Saya tidak akan panggil polisi. | သူခိုး တွေ့ပြီနော်။ ရဲတော့ မခေါ်ပါဘူး။
     questions:
-      - ask: Where did Min leave the fish? | Di mana Min menaruh ikan? | မင်းဆန်းက ငါးကို ဘယ်မှာ ထားသလဲ။
+      - ask: Where did Min leave the fish? | Di mana Min menaruh ikan? | ကိုမင်းက ငါးကို ဘယ်မှာ ထားသလဲ။
         right: 玄関[げんかん]
         wrong:
           - 冷蔵庫[れいぞうこ]

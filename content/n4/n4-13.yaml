@@ -412,7 +412,7 @@ passages:
           - 電車[でんしゃ] が 止[と]まった。
           - チケット を なくした。
         evidence: 2
-      - ask: What is Min asked to do? | Min diminta melakukan apa? | မင်းဆန်းကို ဘာလုပ်ခိုင်းသလဲ။
+      - ask: What is Min asked to do? | Min diminta melakukan apa? | ကိုမင်းကို ဘာလုပ်ခိုင်းသလဲ။
         right: 朝[あさ] 電話[でんわ]する。
         wrong:
           - チケット を 買[か]う。
@@ -451,7 +451,7 @@ dialogues:
       - (ani) すてき。 わたし も 知[し]ってる 人[ひと]？: Lovely. Someone I know? | Manisnya. Aku kenal? | ကောင်းလိုက်တာ။ ငါသိတဲ့သူလား။
       - (min) うん、 石川[いしかわ] さん。 釣[つ]り だ よ。 あ、 もう 行[い]かなきゃ。: Yes, Mr Ishikawa. We're going fishing. Oh, got to go. | Ya, Pak Ishikawa. Memancing. Ah, aku harus pergi. | အင်း၊ အီရှိကာဝါဆန်း။ ငါးမျှားမှာ။ သွားမှ ဖြစ်တော့မယ်။
     questions:
-      - ask: What is Min going to do? | Apa yang akan dilakukan Min? | မင်းဆန်း ဘာသွားလုပ်မှာလဲ။
+      - ask: What is Min going to do? | Apa yang akan dilakukan Min? | ကိုမင်း ဘာသွားလုပ်မှာလဲ။
         right: 釣[つ]り
         wrong: [デート, サッカー]
         evidence: 6

@@ -412,9 +412,9 @@ dialogues:
         right: Mrs Ono's husband's | Suami Bu Ono | ဒေါ်အိုနိုရဲ့ ခင်ပွန်း
         wrong:
           - Mrs Ono's grandson's | Cucu Bu Ono | ဒေါ်အိုနိုရဲ့ မြေး
-          - Min's father's | Ayah Min | မင်းဆန်းရဲ့ အဖေ
+          - Min's father's | Ayah Min | ကိုမင်းရဲ့ အဖေ
         evidence: 3
-      - ask: What must Min do? | Apa yang harus Min lakukan? | မင်းဆန်း ဘာလုပ်ရမလဲ။
+      - ask: What must Min do? | Apa yang harus Min lakukan? | ကိုမင်း ဘာလုပ်ရမလဲ။
         right: 左[ひだり] を 上[うえ] に する
         wrong:
           - 右[みぎ] を 上[うえ] に する

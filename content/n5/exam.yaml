@@ -12,7 +12,7 @@ reading:
   - lines:
       - ミン さん、冷蔵庫[れいぞうこ] に カレー が あります から、食[た]べて ください。
       - ケーキ は 私[わたし] の です。食[た]べないで ください ね。
-    ask: What may Min eat? | Apa yang boleh dimakan Min? | မင်းဆန်း ဘာစားလို့ ရသလဲ။
+    ask: What may Min eat? | Apa yang boleh dimakan Min? | ကိုမင်း ဘာစားလို့ ရသလဲ။
     right: カレー だけ
     wrong:
       - ケーキ だけ

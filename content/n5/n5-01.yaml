@@ -19,7 +19,7 @@ words:
     - 「ありがとう」 は 日本語[にほんご] です。: “Arigatō” is Japanese. | “Arigatō” adalah bahasa Jepang. | “အာရိဂါတိုး” က ဂျပန်စကားပါ။
   する:
     - to do | melakukan | လုပ်တယ်
-    - ミン さん は サッカー を します。: Min plays football. | Min bermain sepak bola. | မင်းဆန်းက ဘောလုံး ကစားပါတယ်။
+    - ミン さん は サッカー を します。: Min plays football. | Min bermain sepak bola. | ကိုမင်းက ဘောလုံး ကစားပါတယ်။
   今日:
     - today | hari ini | ဒီနေ့
     - 今日[きょう] の べんとう は カレー です。: Today's packed lunch is curry. | Bekal hari ini kari. | ဒီနေ့ ထမင်းဘူးက ကာရီဟင်းပါ။
@@ -52,7 +52,7 @@ words:
     - おちゃ を 飲[の]みます か。: Will you drink some tea? | Mau minum teh? | လက်ဖက်ရည်ကြမ်း သောက်မလား။
   友達:
     - friend | teman | သူငယ်ချင်း
-    - アニ さん と ミン さん は 友達[ともだち] です。: Ani and Min are friends. | Ani dan Min berteman. | အာနီဆန်းနဲ့ မင်းဆန်းက သူငယ်ချင်းတွေပါ။
+    - アニ さん と ミン さん は 友達[ともだち] です。: Ani and Min are friends. | Ani dan Min berteman. | အာနီဆန်းနဲ့ ကိုမင်းက သူငယ်ချင်းတွေပါ။
   難しい:
     - difficult | sulit | ခက်တဲ့
     - 明日[あした] の テスト は 難[むずか]しい です か。: Will tomorrow's test be difficult? | Apakah tes besok sulit? | မနက်ဖြန် စာမေးပွဲက ခက်သလား။
@@ -147,7 +147,7 @@ grammar:
     examples:
       - わたし も <行[い]きます>。: I will go too. | Saya juga akan pergi. | ကျွန်တော်လည်း သွားပါမယ်။
       - 先生[せんせい] も <食[た]べます> か。: Will the teacher eat too? | Apakah Pak Guru juga akan makan? | ဆရာလည်း စားမလား။
-      - ミン さん は 明日[あした] <来[き]ます>。: Min will come tomorrow. | Min akan datang besok. | မင်းဆန်းက မနက်ဖြန် လာပါမယ်။
+      - ミン さん は 明日[あした] <来[き]ます>。: Min will come tomorrow. | Min akan datang besok. | ကိုမင်းက မနက်ဖြန် လာပါမယ်။
     exercises:
       - choose:
           アニ さん は 今日[きょう] <行[い]きます>。: Ani will go today. | Ani akan pergi hari ini. | အာနီဆန်းက ဒီနေ့ သွားပါမယ်။
@@ -226,7 +226,7 @@ grammar:
       - order:
           <先生[せんせい] の / いえ / に / 行[い]きます>。: I am going to the teacher's house. | Saya pergi ke rumah guru. | ဆရာ့အိမ်ကို သွားပါမယ်။
       - spot:
-          ミン さん は ホテル <に> 行[い]きます。: Min is going to the hotel. | Min pergi ke hotel. | မင်းဆန်းက ဟိုတယ်ကို သွားပါမယ်။
+          ミン さん は ホテル <に> 行[い]きます。: Min is going to the hotel. | Min pergi ke hotel. | ကိုမင်းက ဟိုတယ်ကို သွားပါမယ်။
         error: を
         why: The place you go to takes に. | Tempat tujuan ditandai に. | သွားမယ့် နေရာနောက်မှာ に လိုက်ပါတယ်။
   masen:
@@ -379,7 +379,7 @@ dialogues:
       - (min) こんばんは。 あのう、 英語[えいご] の 先生[せんせい] です か。: Good evening. Um, are you the English teacher? | Selamat malam. Anu, apakah Anda guru bahasa Inggris? | မင်္ဂလာ ညချမ်းပါ။ ဟို… အင်္ဂလိပ်စာ ဆရာမလား။
       - (emma) いいえ、 わたし も 学生[がくせい] です。 エマ です。: No, I am a student too. I am Emma. | Bukan, saya juga murid. Saya Emma. | မဟုတ်ပါဘူး၊ ကျွန်မလည်း ကျောင်းသူပါ။ အမ်မာပါ။
       - (min) あ、 すみません。 ミン です。 ミャンマー 人[じん] です。: Oh, sorry. I am Min. I am from Myanmar. | Oh, maaf. Saya Min. Saya orang Myanmar. | အော်၊ တောင်းပန်ပါတယ်။ ကိုမင်းပါ။ မြန်မာလူမျိုးပါ။
-      - (emma) ミン さん は 毎日[まいにち] 勉強[べんきょう]します か。: Do you study every day, Min? | Apakah Min belajar setiap hari? | မင်းဆန်းက နေ့တိုင်း စာလေ့လာသလား။
+      - (emma) ミン さん は 毎日[まいにち] 勉強[べんきょう]します か。: Do you study every day, Min? | Apakah Min belajar setiap hari? | ကိုမင်းက နေ့တိုင်း စာလေ့လာသလား။
       - (min) はい。 毎日[まいにち] この 小[ちい]さい 本[ほん] を 読[よ]みます。: Yes. I read this little book every day. | Ya. Setiap hari saya membaca buku kecil ini. | ဟုတ်ကဲ့။ နေ့တိုင်း ဒီစာအုပ်လေးကို ဖတ်ပါတယ်။
       - (emma) すごい！ その 本[ほん] は 漢字[かんじ] の 本[ほん] です か。: Wow! Is that a kanji book? | Hebat! Apakah itu buku kanji? | တော်လိုက်တာ။ အဲဒီစာအုပ်က ခန်းဂျီး စာအုပ်လား။
       - (min) いいえ、 サッカー の 本[ほん] です。: No, it is a football book. | Bukan, buku sepak bola. | မဟုတ်ပါဘူး၊ ဘောလုံး စာအုပ်ပါ။
@@ -390,7 +390,7 @@ dialogues:
           - 英語[えいご] の 先生[せんせい]
           - 日本語[にほんご] の 先生[せんせい]
         evidence: 2
-      - ask: What does Min read every day? | Apa yang dibaca Min setiap hari? | မင်းဆန်း နေ့တိုင်း ဘာဖတ်သလဲ။
+      - ask: What does Min read every day? | Apa yang dibaca Min setiap hari? | ကိုမင်း နေ့တိုင်း ဘာဖတ်သလဲ။
         right: サッカー の 本[ほん]
         wrong:
           - 漢字[かんじ] の 本[ほん]

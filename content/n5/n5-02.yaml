@@ -37,7 +37,7 @@ words:
     - 東京[とうきょう] は 今[いま] 四時[よじ] です。: It is four o'clock in Tokyo now. | Di Tokyo sekarang pukul empat. | တိုကျိုမှာ အခု လေးနာရီပါ။
   起きる:
     - to get up | bangun | အိပ်ရာထတယ်
-    - ミン さん は 毎日[まいにち] 五時[ごじ] に 起[お]きます。: Min gets up at five every day. | Min bangun pukul lima setiap hari. | မင်းဆန်းက နေ့တိုင်း ငါးနာရီမှာ အိပ်ရာထပါတယ်။
+    - ミン さん は 毎日[まいにち] 五時[ごじ] に 起[お]きます。: Min gets up at five every day. | Min bangun pukul lima setiap hari. | ကိုမင်းက နေ့တိုင်း ငါးနာရီမှာ အိပ်ရာထပါတယ်။
   朝:
     - morning | pagi | မနက်
     - 朝[あさ] は パン と たまご を 食[た]べます。: In the morning I eat bread and eggs. | Pagi hari saya makan roti dan telur. | မနက်ဆို ပေါင်မုန့်နဲ့ ကြက်ဥ စားပါတယ်။
@@ -248,7 +248,7 @@ grammar:
     slip: particle
     examples:
       - 八時[はちじ] <から> 五時[ごじ] <まで> 働[はたら]きます。: I work from eight until five. | Saya bekerja dari pukul delapan sampai pukul lima. | ရှစ်နာရီကနေ ငါးနာရီအထိ အလုပ်လုပ်ပါတယ်။
-      - ミン さん は マンダレー <から> 来[き]ました。: Min came from Mandalay. | Min datang dari Mandalay. | မင်းဆန်းက မန္တလေးကနေ လာပါတယ်။
+      - ミン さん は マンダレー <から> 来[き]ました。: Min came from Mandalay. | Min datang dari Mandalay. | ကိုမင်းက မန္တလေးကနေ လာပါတယ်။
       - えき <まで> おねがいします。: To the station, please. | Tolong antar sampai stasiun. | ဘူတာအထိ ပို့ပေးပါ။
     exercises:
       - choose:
@@ -331,7 +331,7 @@ grammar:
         why: に cannot come before ごろ. | に tidak boleh mendahului ごろ. | ごろ ရှေ့မှာ に မထည့်ရပါဘူး။
 passages:
   min-diary:
-    title: Min's diary | Buku harian Min | မင်းဆန်းရဲ့ နေ့စဉ်မှတ်တမ်း
+    title: Min's diary | Buku harian Min | ကိုမင်းရဲ့ နေ့စဉ်မှတ်တမ်း
     lines:
       - ¶ わたし は 毎朝[まいあさ] 五時[ごじ] に 起[お]きます。: I get up at five every morning. | Saya bangun pukul lima setiap pagi. | ကျွန်တော် မနက်တိုင်း ငါးနာရီမှာ ထပါတယ်။
       - 仕事[しごと] は 七時[しちじ] に 始[はじ]まります。: Work begins at seven. | Pekerjaan dimulai pukul tujuh. | အလုပ်က ခုနစ်နာရီမှာ စပါတယ်။
@@ -340,7 +340,7 @@ passages:
       - 人[ひと] が いません。 今日[きょう] は 休[やす]み です！: Nobody is there. Today is a day off! | Tidak ada orang. Hari ini libur! | လူ မရှိပါဘူး။ ဒီနေ့ ပိတ်ရက်ပါ။
       - うち に 帰[かえ]りました。 それから、 昼[ひる] まで 寝[ね]ました。: I went home. After that, I slept until midday. | Saya pulang. Setelah itu, saya tidur sampai siang. | အိမ်ပြန်ခဲ့ပါတယ်။ အဲဒီနောက် နေ့လယ်အထိ အိပ်ခဲ့ပါတယ်။
     questions:
-      - ask: What time did Min get up today? | Pukul berapa Min bangun hari ini? | မင်းဆန်း ဒီနေ့ ဘယ်အချိန် ထခဲ့သလဲ။
+      - ask: What time did Min get up today? | Pukul berapa Min bangun hari ini? | ကိုမင်း ဒီနေ့ ဘယ်အချိန် ထခဲ့သလဲ။
         right: 六時[ろくじ] 半[はん]
         wrong:
           - 五時[ごじ] 半[はん]

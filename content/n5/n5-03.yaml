@@ -165,7 +165,7 @@ grammar:
       電車[でんしゃ] で: で is “with” a tool; と is “with” a person. | で untuk “dengan” alat; と untuk “dengan” orang. | ကိရိယာ “နဲ့” က で၊ လူ “နဲ့” က と ပါ။
     slip: particle
     examples:
-      - ミン さん <と 一緒[いっしょ]に> サッカー を しました。: I played football with Min. | Saya bermain sepak bola bersama Min. | မင်းဆန်းနဲ့ အတူ ဘောလုံး ကစားခဲ့ပါတယ်။
+      - ミン さん <と 一緒[いっしょ]に> サッカー を しました。: I played football with Min. | Saya bermain sepak bola bersama Min. | ကိုမင်းနဲ့ အတူ ဘောလုံး ကစားခဲ့ပါတယ်။
       - 小野[おの] さん は ねこ <と 一緒[いっしょ]に> 寝[ね]ます。: Mrs Ono sleeps with her cat. | Bu Ono tidur bersama kucingnya. | အိုနိုဆန်းက ကြောင်နဲ့ အတူ အိပ်ပါတယ်။
       - だれ <と> 京都[きょうと] に 行[い]きます か。: Who are you going to Kyoto with? | Dengan siapa Anda pergi ke Kyoto? | ကျိုတိုကို ဘယ်သူနဲ့ သွားမလဲ။
     exercises:
@@ -279,7 +279,7 @@ grammar:
         from: 眠[ねむ]い
         why: Replace い with くない. | Ganti い dengan くない. | い ကို くない ပြောင်းပါ။
       - spot:
-          ミン さん の へや は <大[おお]きくない> です。: Min's room is not big. | Kamar Min tidak besar. | မင်းဆန်းရဲ့ အခန်းက မကြီးပါဘူး။
+          ミン さん の へや は <大[おお]きくない> です。: Min's room is not big. | Kamar Min tidak besar. | ကိုမင်းရဲ့ အခန်းက မကြီးပါဘူး။
         error: 大[おお]きない
         why: く is needed before ない. | Perlu く sebelum ない. | ない ရှေ့မှာ く လိုပါတယ်။
   ending-ne:
@@ -396,7 +396,7 @@ dialogues:
       - (emma) そう です か。 山[やま] では いつも 六[ろく] 時間[じかん] 歩[ある]きます。: Isn't it? In the mountains I always walk for six hours. | Masa? Di gunung saya selalu berjalan enam jam. | ဟုတ်လား။ တောင်ပေါ်မှာဆို အမြဲ ခြောက်နာရီကြာ လျှောက်တာ။
       - (min) あ、 バス が 来[き]ました。 わたし は あれ に 乗[の]ります。 おやすみなさい！: Oh, here's the bus. I'm getting on that. Good night! | Oh, busnya datang. Saya naik itu saja. Selamat malam! | အော်၊ ဘတ်စ်ကား လာပြီ။ ကျွန်တော် ဟိုဟာ စီးမယ်။ ကောင်းသောညပါ။
     questions:
-      - ask: How does Min go home in the end? | Akhirnya Min pulang dengan cara apa? | နောက်ဆုံး မင်းဆန်း ဘယ်လို ပြန်သလဲ။
+      - ask: How does Min go home in the end? | Akhirnya Min pulang dengan cara apa? | နောက်ဆုံး ကိုမင်း ဘယ်လို ပြန်သလဲ။
         right: バス に 乗[の]ります。
         wrong:
           - 電車[でんしゃ] に 乗[の]ります。

@@ -264,7 +264,7 @@ grammar:
       - 休[やす]み は 明日[あした] <だけ> です。: My only day off is tomorrow. | Liburnya hanya besok. | ပိတ်ရက်က မနက်ဖြန်ပဲ ရှိပါတယ်။
     exercises:
       - choose:
-          ミン さん <だけ> 来[き]ました。: Only Min came. | Hanya Min yang datang. | မင်းဆန်းပဲ လာခဲ့ပါတယ်။
+          ミン さん <だけ> 来[き]ました。: Only Min came. | Hanya Min yang datang. | ကိုမင်းပဲ လာခဲ့ပါတယ်။
         wrong:
           も: も says that he came too. | も berarti dia juga datang. | も ဆိုရင် သူလည်း လာတယ် ဖြစ်ပါမယ်။
           と: と says that you came with him. | と berarti datang bersamanya. | と ဆိုရင် သူနဲ့ လာတယ် ဖြစ်ပါမယ်။
@@ -396,7 +396,7 @@ dialogues:
       - (min) 全部[ぜんぶ] です か。 小野[おの] さん の 物[もの] は？: All of it? What about your own things? | Semuanya? Barang untuk Ibu sendiri? | အားလုံးလား။ အိုနိုဆန်းအတွက် ပစ္စည်းကရော။
       - (ono) この 小[ちい]さい 白[しろ]い 袋[ふくろ] です。 パン を 一[ひと]つ だけ 買[か]いました。: This little white bag. I bought just one roll. | Kantong putih kecil ini. Saya hanya membeli satu roti. | ဒီအိတ်ဖြူလေးပေါ့။ ပေါင်မုန့် တစ်ခုပဲ ဝယ်ခဲ့တယ်။
     questions:
-      - ask: What is in the bag that Min carries? | Apa isi kantong yang dibawa Min? | မင်းဆန်း သယ်တဲ့ အိတ်ထဲမှာ ဘာပါသလဲ။
+      - ask: What is in the bag that Min carries? | Apa isi kantong yang dibawa Min? | ကိုမင်း သယ်တဲ့ အိတ်ထဲမှာ ဘာပါသလဲ။
         right: 魚[さかな] や にく
         wrong:
           - 野菜[やさい] や 果物[くだもの]

@@ -311,7 +311,7 @@ grammar:
         why: も takes the place of を. | も menggantikan を. | も က を နေရာမှာ ဝင်ပါတယ်။
 passages:
   my-room:
-    title: Min's room | Kamar Min | မင်းဆန်းရဲ့ အခန်း
+    title: Min's room | Kamar Min | ကိုမင်းရဲ့ အခန်း
     lines:
       - ¶ わたし の へや は 古[ふる]い アパート の 二階[にかい] に あります。: My room is on the second floor of an old apartment building. | Kamar saya ada di lantai dua sebuah apartemen tua. | ကျွန်တော့် အခန်းက တိုက်ခန်းတွဲ အဟောင်းရဲ့ ဒုတိယထပ်မှာ ရှိပါတယ်။
       - 少[すこ]し 狭[せま]い です。 でも、 静[しず]か な へや です。: It is a little cramped. But it is a quiet room. | Agak sempit. Tetapi kamarnya tenang. | နည်းနည်း ကျဉ်းပါတယ်။ ဒါပေမဲ့ တိတ်ဆိတ်တဲ့ အခန်းပါ။
@@ -320,7 +320,7 @@ passages:
       - ¶ 昨日[きのう]、 机[つくえ] を 窓[まど] の 前[まえ] に 置[お]きました。: Yesterday I put the desk in front of the window. | Kemarin saya menaruh meja di depan jendela. | မနေ့က စားပွဲကို ပြတင်းပေါက်ရှေ့မှာ ထားလိုက်ပါတယ်။
       - 窓[まど] の 外[そと] に 富士山[ふじさん] が あります。 これ が わたし の テレビ です。: Outside the window is Mount Fuji. This is my television. | Di luar jendela ada Gunung Fuji. Inilah televisi saya. | ပြတင်းပေါက် အပြင်မှာ ဖူဂျီတောင် ရှိပါတယ်။ ဒါက ကျွန်တော့် တီဗီပါပဲ။
     questions:
-      - ask: Which is true of Min's room? | Mana yang benar tentang kamar Min? | မင်းဆန်းရဲ့ အခန်းအကြောင်း ဘယ်ဟာ မှန်သလဲ။
+      - ask: Which is true of Min's room? | Mana yang benar tentang kamar Min? | ကိုမင်းရဲ့ အခန်းအကြောင်း ဘယ်ဟာ မှန်သလဲ။
         right: 静[しず]か です。
         wrong:
           - 広[ひろ]い です。
@@ -382,7 +382,7 @@ dialogues:
     title: Someone is at the door | Ada orang di depan pintu | တံခါးရှေ့မှာ တစ်ယောက်ယောက်
     scene: phone
     lines:
-      - (ani) ミン さん、 今[いま] どこ に います か。: Min, where are you now? | Min, sekarang ada di mana? | မင်းဆန်း၊ အခု ဘယ်မှာလဲ။
+      - (ani) ミン さん、 今[いま] どこ に います か。: Min, where are you now? | Min, sekarang ada di mana? | ကိုမင်း၊ အခု ဘယ်မှာလဲ။
       - (min) へや の 台所[だいどころ] に います よ。: I'm in my kitchen. | Di dapur kamar saya. | အခန်းထဲက မီးဖိုချောင်မှာပါ။
       - (ani) わたし の へや の ドア の 前[まえ] に 誰[だれ]か います。: There's someone in front of my door. | Ada seseorang di depan pintu kamar saya. | ကျွန်မ အခန်းတံခါးရှေ့မှာ တစ်ယောက်ယောက် ရှိနေတယ်။
       - (min) えっ。 今[いま]、 外[そと] に 出[で]ます。 うーん、 暗[くら]い です ね。 誰[だれ] も いません よ。: What? I'm going outside now. Hmm, it's dark. There's nobody here. | Hah? Saya keluar sekarang. Hmm, gelap. Tidak ada siapa-siapa. | ဟင်။ အခု အပြင်ထွက်မယ်။ အင်း၊ မှောင်တယ်။ ဘယ်သူမှ မရှိဘူးဗျ။
@@ -396,7 +396,7 @@ dialogues:
           - A neighbour's dog | Anjing tetangga | အိမ်နီးချင်းရဲ့ ခွေး
           - A man on a bicycle | Pria bersepeda | စက်ဘီးစီးလာတဲ့ လူ
         evidence: 6
-      - ask: Where was Min when Ani called? | Di mana Min saat Ani menelepon? | အာနီ ဖုန်းဆက်တုန်းက မင်းဆန်း ဘယ်မှာ ရှိသလဲ။
+      - ask: Where was Min when Ani called? | Di mana Min saat Ani menelepon? | အာနီ ဖုန်းဆက်တုန်းက ကိုမင်း ဘယ်မှာ ရှိသလဲ။
         right: 台所[だいどころ]
         wrong:
           - お風呂[ふろ]

@@ -82,7 +82,7 @@ words:
     - ごちそうさま。 皿[さら] は わたし が 洗[あら]います。: Thanks for the meal. I'll wash the plates. | Terima kasih makanannya. Piringnya biar saya cuci. | ကျွေးတာ ကျေးဇူးပါ။ ပန်းကန်ကို ကျွန်တော် ဆေးပါမယ်။
   大好き:
     - loved; favourite | sangat suka | အရမ်းကြိုက်တဲ့
-    - ミン さん は サッカー が 大好[だいす]き です。 毎日[まいにち] します。: Min loves football. He plays every day. | Min sangat suka sepak bola. Ia bermain setiap hari. | မင်းဆန်းက ဘောလုံး အရမ်းကြိုက်ပါတယ်။ နေ့တိုင်း ကစားပါတယ်။
+    - ミン さん は サッカー が 大好[だいす]き です。 毎日[まいにち] します。: Min loves football. He plays every day. | Min sangat suka sepak bola. Ia bermain setiap hari. | ကိုမင်းက ဘောလုံး အရမ်းကြိုက်ပါတယ်။ နေ့တိုင်း ကစားပါတယ်။
   塩:
     - salt | garam | ဆား
     - この 魚[さかな] は 塩[しお] だけ で おいしい です。: This fish is delicious with just salt. | Ikan ini enak dengan garam saja. | ဒီငါးက ဆားနဲ့ပဲ စားကောင်းပါတယ်။
@@ -307,7 +307,7 @@ grammar:
       - order:
           にく <か / 魚[さかな] / を / 買[か]います>。: I'll buy meat or fish. | Saya akan membeli daging atau ikan. | အသား ဒါမှမဟုတ် ငါး ဝယ်ပါမယ်။
       - spot:
-          ミン さん <か> アニ さん が 行[い]きます。: Min or Ani will go. | Min atau Ani yang akan pergi. | မင်းဆန်း ဒါမှမဟုတ် အာနီဆန်း သွားပါမယ်။
+          ミン さん <か> アニ さん が 行[い]きます。: Min or Ani will go. | Min atau Ani yang akan pergi. | ကိုမင်း ဒါမှမဟုတ် အာနီဆန်း သွားပါမယ်။
         error: が か
         why: が comes only after the second name. | が hanya setelah nama kedua. | が ကို ဒုတိယ နာမည်နောက်မှာပဲ ထည့်ပါတယ်။
 passages:
@@ -334,7 +334,7 @@ passages:
           - 九百円[きゅうひゃくえん]
         evidence: 2
   white-powder:
-    title: Min cooks for his friends | Min memasak untuk teman | မင်းဆန်း သူငယ်ချင်းတွေကို ချက်ကျွေးတယ်
+    title: Min cooks for his friends | Min memasak untuk teman | ကိုမင်း သူငယ်ချင်းတွေကို ချက်ကျွေးတယ်
     lines:
       - ¶ わたし は 料理[りょうり] が 大好[だいす]き です。 日本[にほん] で レストラン を 作[つく]りたい です。: I love cooking. I want to open a restaurant in Japan. | Saya sangat suka memasak. Saya ingin membuka restoran di Jepang. | ကျွန်တော် ဟင်းချက်တာ အရမ်းကြိုက်ပါတယ်။ ဂျပန်မှာ စားသောက်ဆိုင် ဖွင့်ချင်ပါတယ်။
       - ¶ 昨日[きのう]、 友達[ともだち] が 二人[ふたり] 来[き]ました。: Yesterday two friends came over. | Kemarin dua teman datang. | မနေ့က သူငယ်ချင်း နှစ်ယောက် လာပါတယ်။
@@ -349,7 +349,7 @@ passages:
           - The curry was salty. | Karinya asin. | ဟင်းက ငန်နေလို့။
           - The curry was spicy. | Karinya pedas. | ဟင်းက စပ်နေလို့။
         evidence: 4
-      - ask: What will Min start doing today? | Apa yang mulai dilakukan Min hari ini? | မင်းဆန်း ဒီနေ့ကစပြီး ဘာလုပ်မလဲ။
+      - ask: What will Min start doing today? | Apa yang mulai dilakukan Min hari ini? | ကိုမင်း ဒီနေ့ကစပြီး ဘာလုပ်မလဲ။
         right: 漢字[かんじ] を 勉強[べんきょう]します。
         wrong:
           - レストラン で 働[はたら]きます。

@@ -13,7 +13,7 @@ words:
     - 小野[おの] さん は 優[やさ]しい です から、 大好[だいす]き です。: Mrs Ono is kind-hearted, so I love her. | Bu Ono baik hati, jadi saya sangat menyukainya. | အိုနိုဆန်းက သဘောကောင်းလို့ အရမ်း ချစ်ပါတယ်။
   〜歳:
     - years old | tahun (umur) | နှစ် (အသက်)
-    - ミン さん は 今[いま] 二十五歳[にじゅうごさい] です。: Min is twenty-five years old now. | Min sekarang berumur 25 tahun. | မင်းဆန်းက အခု အသက် နှစ်ဆယ့်ငါးနှစ်ပါ။
+    - ミン さん は 今[いま] 二十五歳[にじゅうごさい] です。: Min is twenty-five years old now. | Min sekarang berumur 25 tahun. | ကိုမင်းက အခု အသက် နှစ်ဆယ့်ငါးနှစ်ပါ။
   母:
     - my mother | ibu (sendiri) | ကိုယ့်အမေ
     - 国[くに] の 母[はは] の 料理[りょうり] が 食[た]べたい です。: I want to eat the food my mother cooks back home. | Saya ingin makan masakan ibu saya di kampung halaman. | ဇာတိက အမေ့လက်ရာကို စားချင်ပါတယ်။
@@ -49,7 +49,7 @@ words:
     - 妹[いもうと] は まだ 九歳[きゅうさい] です。: My younger sister is only nine. | Adik perempuan saya baru sembilan tahun. | ညီမလေးက ကိုးနှစ်ပဲ ရှိပါသေးတယ်။
   お父さん:
     - someone's father; Dad | ayah (orang lain); Ayah | သူများအဖေ; ဖေဖေ
-    - ミン さん の お父[とう]さん は どんな 人[ひと] です か。: What is your father like, Min? | Ayah Min orangnya seperti apa? | မင်းဆန်းရဲ့ အဖေက ဘယ်လို လူစားမျိုးလဲ။
+    - ミン さん の お父[とう]さん は どんな 人[ひと] です か。: What is your father like, Min? | Ayah Min orangnya seperti apa? | ကိုမင်းရဲ့ အဖေက ဘယ်လို လူစားမျိုးလဲ။
   大学:
     - university | universitas | တက္ကသိုလ်
     - ケン さん は 大学[だいがく] で 英語[えいご] を 勉強[べんきょう]します。: Ken studies English at university. | Ken belajar bahasa Inggris di universitas. | ကဲန်ဆန်းက တက္ကသိုလ်မှာ အင်္ဂလိပ်စာ လေ့လာပါတယ်။
@@ -88,7 +88,7 @@ words:
     - 昼[ひる] の 休[やす]み は 十五分[じゅうごふん] だけ です か。 短[みじか]い です ね。: The midday break is only fifteen minutes? That's short. | Istirahat siang hanya lima belas menit? Singkat, ya. | နေ့လယ် နားချိန်က ဆယ့်ငါးမိနစ်ပဲလား။ တိုတယ်နော်။
   おばさん:
     - aunt; middle-aged woman | bibi; tante | အဒေါ်
-    - あの 人[ひと] は ミン さん の お母[かあ]さん じゃありません。 おばさん です。: She is not Min's mother. She is his aunt. | Dia bukan ibu Min, tetapi bibinya. | သူက မင်းဆန်းရဲ့ အမေ မဟုတ်ပါဘူး။ အဒေါ်ပါ။
+    - あの 人[ひと] は ミン さん の お母[かあ]さん じゃありません。 おばさん です。: She is not Min's mother. She is his aunt. | Dia bukan ibu Min, tetapi bibinya. | သူက ကိုမင်းရဲ့ အမေ မဟုတ်ပါဘူး။ အဒေါ်ပါ။
   お姉さん:
     - someone's older sister | kakak perempuan (orang lain) | သူများအစ်မ
     - エマ さん の お姉[ねえ]さん も 山[やま] が 好[す]き です か。: Does your older sister like mountains too, Emma? | Apakah kakak perempuan Emma juga suka gunung? | အမ်မာဆန်းရဲ့ အစ်မလည်း တောင်တွေကို ကြိုက်သလား။
@@ -292,7 +292,7 @@ grammar:
       っ: A small っ also adds a beat, but a silent one. | っ kecil juga menambah ketukan, tetapi tanpa bunyi. | っ အသေးကလည်း တစ်ချက် တိုးပေမဲ့ အသံတိတ်ပါ။
     slip: long-vowel
     examples:
-      - ミン さん の <おばさん> は 四十五歳[よんじゅうごさい] です。: Min's aunt is forty-five. | Bibi Min berumur 45 tahun. | မင်းဆန်းရဲ့ အဒေါ်က လေးဆယ့်ငါးနှစ်ပါ။
+      - ミン さん の <おばさん> は 四十五歳[よんじゅうごさい] です。: Min's aunt is forty-five. | Bibi Min berumur 45 tahun. | ကိုမင်းရဲ့ အဒေါ်က လေးဆယ့်ငါးနှစ်ပါ။
       - あの <おばあさん> は 髪[かみ] が 白[しろ]い です。: That old woman has white hair. | Nenek itu rambutnya putih. | ဟိုအဘွားက ဆံပင် ဖြူပါတယ်။
       - <おじさん> と <おじいさん> が 散歩[さんぽ] に 行[い]きました。: Uncle and Grandfather went for a walk. | Paman dan Kakek pergi berjalan-jalan. | ဦးလေးနဲ့ အဘိုး လမ်းလျှောက် ထွက်သွားပါတယ်။
     exercises:
@@ -331,7 +331,7 @@ passages:
           - お父[とう]さん
           - お姉[ねえ]さん
         evidence: 3
-      - ask: Why does Min look like the younger brother in photos? | Mengapa Min tampak seperti adik di foto? | ဓာတ်ပုံထဲမှာ မင်းဆန်းက ဘာကြောင့် ညီလို ဖြစ်နေတာလဲ။
+      - ask: Why does Min look like the younger brother in photos? | Mengapa Min tampak seperti adik di foto? | ဓာတ်ပုံထဲမှာ ကိုမင်းက ဘာကြောင့် ညီလို ဖြစ်နေတာလဲ။
         right: His brother is very tall. | Adiknya sangat tinggi. | ညီက အရပ် အရမ်းရှည်လို့။
         wrong:
           - His brother is very quiet. | Adiknya sangat pendiam. | ညီက အရမ်း အေးဆေးလို့။
@@ -340,14 +340,14 @@ passages:
   meet-my-sister:
     title: Please meet my sister | Tolong jemput kakak saya | အစ်မကို သွားကြိုပေးပါ
     lines:
-      - ¶ ミン さん、 今日[きょう] 四時[よじ] に 姉[あね] が えき に 着[つ]きます。: Min, my older sister arrives at the station at four today. | Min, hari ini kakak perempuan saya tiba di stasiun pukul empat. | မင်းဆန်း၊ ဒီနေ့ လေးနာရီမှာ ကျွန်မ အစ်မ ဘူတာကို ရောက်ပါမယ်။
+      - ¶ ミン さん、 今日[きょう] 四時[よじ] に 姉[あね] が えき に 着[つ]きます。: Min, my older sister arrives at the station at four today. | Min, hari ini kakak perempuan saya tiba di stasiun pukul empat. | ကိုမင်း၊ ဒီနေ့ လေးနာရီမှာ ကျွန်မ အစ်မ ဘူတာကို ရောက်ပါမယ်။
       - わたし も 行[い]きたい です が、 五時[ごじ] まで 仕事[しごと] です。 姉[あね] を おねがいします。: I want to go too, but I work until five. Please look after her. | Saya juga ingin pergi, tetapi bekerja sampai pukul lima. Titip kakak saya, ya. | ကျွန်မလည်း သွားချင်ပေမဲ့ ငါးနာရီအထိ အလုပ် ရှိပါတယ်။ အစ်မကို ကြိုပေးပါ။
       - ¶ わたし は 背[せ] が 高[たか]くて、 髪[かみ] が 長[なが]い です よね。: I am tall with long hair, as you know. | Saya tinggi dan berambut panjang, kan. | ကျွန်မက အရပ်ရှည်ပြီး ဆံပင် ရှည်တယ်နော်။
       - でも、 姉[あね] は 背[せ] が 低[ひく]くて、 髪[かみ] が 短[みじか]い です。: But my sister is short, with short hair. | Tetapi kakak saya pendek dan berambut pendek. | ဒါပေမဲ့ အစ်မက အရပ်ပုပြီး ဆံပင် တိုပါတယ်။
       - かばん は 二[ふた]つ です。 あかい の は とても 重[おも]い です から、 タクシー で うち へ どうぞ。: She has two bags. The red one is very heavy, so please take a taxi to my place. | Tasnya dua. Yang merah sangat berat, jadi silakan naik taksi ke rumah saya. | အိတ်က နှစ်လုံးပါ။ အနီရောင်အိတ်က အရမ်း လေးလို့ အိမ်ကို တက္ကစီနဲ့ လာပါ။
       - ¶ エマ: Emma | Emma | အမ်မာ
     questions:
-      - ask: Who should Min look for? | Orang seperti apa yang harus dicari Min? | မင်းဆန်း ဘယ်လိုလူကို ရှာရမလဲ။
+      - ask: Who should Min look for? | Orang seperti apa yang harus dicari Min? | ကိုမင်း ဘယ်လိုလူကို ရှာရမလဲ။
         right: A short woman with short hair | Wanita pendek berambut pendek | အရပ်ပု၊ ဆံပင်တိုတဲ့ အမျိုးသမီး
         wrong:
           - A tall woman with long hair | Wanita tinggi berambut panjang | အရပ်ရှည်၊ ဆံပင်ရှည်တဲ့ အမျိုးသမီး

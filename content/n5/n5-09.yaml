@@ -312,7 +312,7 @@ grammar:
           起[お]きります: 起[お]きる is group 2 and takes no り. | 起[お]きる golongan 2, tanpa り. | 起[お]きる က အုပ်စု ၂ မို့ り မပါပါဘူး။
           起[お]きるます: Drop る before ます. | Buang る sebelum ます. | ます ရှေ့မှာ る ကို ဖြုတ်ပါ။
       - type:
-          ミン さん は 毎朝[まいあさ] <走[はし]ります>。: Min runs every morning. (polite) | Min berlari setiap pagi. (sopan) | မင်းဆန်းက မနက်တိုင်း ပြေးပါတယ်။ (ယဉ်ကျေးပုံ)
+          ミン さん は 毎朝[まいあさ] <走[はし]ります>。: Min runs every morning. (polite) | Min berlari setiap pagi. (sopan) | ကိုမင်းက မနက်တိုင်း ပြေးပါတယ်။ (ယဉ်ကျေးပုံ)
         from: 走[はし]る
         why: 走[はし]る is group 1. | 走[はし]る termasuk golongan 1. | 走[はし]る က အုပ်စု ၁ ပါ။
       - spot:

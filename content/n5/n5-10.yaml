@@ -333,12 +333,12 @@ passages:
   closing-note:
     title: The foreman's note | Memo dari mandor | အလုပ်ကြပ်ရဲ့ မှာစာ
     lines:
-      - ¶ ミン さん、 今日[きょう] は わたし は 三時[さんじ] に 帰[かえ]ります。: Min, I am leaving at three today. | Min, hari ini saya pulang pukul tiga. | မင်းဆန်း၊ ဒီနေ့ ကျွန်တော် သုံးနာရီ ပြန်မယ်။
+      - ¶ ミン さん、 今日[きょう] は わたし は 三時[さんじ] に 帰[かえ]ります。: Min, I am leaving at three today. | Min, hari ini saya pulang pukul tiga. | ကိုမင်း၊ ဒီနေ့ ကျွန်တော် သုံးနာရီ ပြန်မယ်။
       - 仕事[しごと] が 終[お]わって から、 汚[きたな]い 箱[はこ] を 外[そと] に 運[はこ]んで ください。: After work, carry the dirty boxes outside. | Setelah kerja, angkut kotak kotor ke luar. | အလုပ်ပြီးရင် ညစ်ပတ်တဲ့ ပုံးတွေကို အပြင် သယ်ပေးပါ။
       - 重[おも]い です から、 気[き]をつけて ください。: They are heavy, so be careful. | Kotaknya berat, jadi hati-hati. | လေးလို့ သတိထားပါ။
       - それから、 窓[まど] を 閉[し]めて、 電気[でんき] を 消[け]して ください。 機械[きかい] は 明日[あした] わたし が 洗[あら]います。: Then shut the windows and turn off the lights. I will wash the machine tomorrow. | Lalu tutup jendela dan matikan lampu. Mesin saya cuci besok. | ပြီးရင် ပြတင်းပေါက်နဲ့ မီး ပိတ်ပါ။ စက်ကို မနက်ဖြန် ကျွန်တော် ဆေးမယ်။
     questions:
-      - ask: Why must Min be careful? | Mengapa Min harus hati-hati? | မင်းဆန်း ဘာကြောင့် သတိထားရမလဲ။
+      - ask: Why must Min be careful? | Mengapa Min harus hati-hati? | ကိုမင်း ဘာကြောင့် သတိထားရမလဲ။
         right: 箱[はこ] が 重[おも]い です から。
         wrong:
           - 外[そと] が 暗[くら]い です から。
@@ -355,7 +355,7 @@ dialogues:
     title: Not that button! | Bukan tombol itu! | အဲဒီခလုတ် မဟုတ်ဘူး
     scene: factory
     lines:
-      - (woman) ミン さん、 この 機械[きかい] は 簡単[かんたん] です。 まず ご飯[はん] を 入[い]れて ください。: Min, this machine is simple. First put in the rice. | Min, mesin ini gampang. Pertama, masukkan nasi. | မင်းဆန်း၊ ဒီစက်က လွယ်ပါတယ်။ အရင် ထမင်းထည့်ပါ။
+      - (woman) ミン さん、 この 機械[きかい] は 簡単[かんたん] です。 まず ご飯[はん] を 入[い]れて ください。: Min, this machine is simple. First put in the rice. | Min, mesin ini gampang. Pertama, masukkan nasi. | ကိုမင်း၊ ဒီစက်က လွယ်ပါတယ်။ အရင် ထမင်းထည့်ပါ။
       - (min) はい。 もう ボタン を 押[お]して も いい です か。: Right. May I press the button now? | Baik. Tombolnya sudah boleh ditekan? | ဟုတ်ကဲ့။ ခလုတ် နှိပ်လို့ ရပြီလား။
       - (woman) まだ だめ です。 ドア を 閉[し]めて から、 白[しろ]い ボタン です。: Not yet. Shut the door, and then the white button. | Belum. Tutup pintunya, baru tombol putih. | မရသေးဘူး။ တံခါးပိတ်ပြီးမှ ခလုတ်အဖြူပါ။
       - (min) これ です ね。 あれっ、 暗[くら]い です！: This one, right? Oh, it's dark! | Ini, ya. Lho, gelap! | ဒါနော်။ ဟယ်၊ မှောင်သွားပြီ။
@@ -368,7 +368,7 @@ dialogues:
           - ドア を 開[あ]けます。
           - 手[て] を 洗[あら]います。
         evidence: 3
-      - ask: What did Min do by mistake? | Apa kesalahan Min? | မင်းဆန်း ဘာမှားလုပ်မိသလဲ။
+      - ask: What did Min do by mistake? | Apa kesalahan Min? | ကိုမင်း ဘာမှားလုပ်မိသလဲ။
         right: 電気[でんき] を 消[け]しました。
         wrong:
           - テレビ を つけました。

@@ -177,7 +177,7 @@ grammar:
       〜を ください: That asks for something. | Itu meminta sesuatu. | အဲဒါက တောင်းတာပါ။
     examples:
       - 母[はは] に 花[はな] を <あげました>。: I gave my mother flowers. | Saya memberi ibu bunga. | အမေ့ကို ပန်း ပေးခဲ့ပါတယ်။
-      - ミン さん は ケン さん に べんとう を <あげました>。: Min gave Ken a packed lunch. | Min memberi Ken bento. | မင်းဆန်းက ကဲန်ဆန်းကို ထမင်းဘူး ပေးပါတယ်။
+      - ミン さん は ケン さん に べんとう を <あげました>。: Min gave Ken a packed lunch. | Min memberi Ken bento. | ကိုမင်းက ကဲန်ဆန်းကို ထမင်းဘူး ပေးပါတယ်။
       - 誕生日[たんじょうび] に 何[なに] を <あげます> か。: What will you give for the birthday? | Mau memberi apa untuk ulang tahunnya? | မွေးနေ့မှာ ဘာပေးမလဲ။
     exercises:
       - choose:

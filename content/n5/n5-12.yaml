@@ -255,7 +255,7 @@ grammar:
     examples:
       - 少[すこ]し <涼[すず]しく なりました> ね。: It has got a bit cooler. | Sudah agak sejuk, ya. | နည်းနည်း အေးလာပြီနော်။
       - 掃除[そうじ] を して、 へや が <きれい に なりました>。: I cleaned, and the room became tidy. | Setelah dibersihkan, kamar menjadi bersih. | ရှင်းလိုက်တော့ အခန်း သန့်သွားပါတယ်။
-      - ミン さん は 来月[らいげつ] <二十六歳[にじゅうろくさい] に なります>。: Min turns 26 next month. | Bulan depan Min genap 26 tahun. | မင်းဆန်း နောက်လ ၂၆ နှစ် ပြည့်ပါမယ်။
+      - ミン さん は 来月[らいげつ] <二十六歳[にじゅうろくさい] に なります>。: Min turns 26 next month. | Bulan depan Min genap 26 tahun. | ကိုမင်း နောက်လ ၂၆ နှစ် ပြည့်ပါမယ်။
     exercises:
       - choose:
           野菜[やさい] が <高[たか]く> なりました。: Vegetables have got expensive. | Sayur menjadi mahal. | အသီးအရွက် ဈေးကြီးလာပါတယ်။
@@ -328,14 +328,14 @@ passages:
           - 暖[あたた]かく なります。
         evidence: 4
   min-seasons:
-    title: Min's favourite season | Musim kesukaan Min | မင်းဆန်း အကြိုက်ဆုံး ရာသီ
+    title: Min's favourite season | Musim kesukaan Min | ကိုမင်း အကြိုက်ဆုံး ရာသီ
     lines:
       - ¶ マンダレー は 四月[しがつ] が 一番[いちばん] 暑[あつ]い です。 四十度[よんじゅうど] に なります。: Mandalay is hottest in April. It reaches 40 degrees. | Mandalay paling panas bulan April, sampai 40 derajat. | မန္တလေးက ဧပြီမှာ အပူဆုံးပါ။ ၄၀ ဒီဂရီ ရောက်ပါတယ်။
       - 日本[にほん] の 四月[しがつ] は 春[はる] で、 桜[さくら] が 咲[さ]きます。: April in Japan is spring, and the cherries bloom. | April di Jepang musim semi, dan sakura mekar. | ဂျပန်ရဲ့ ဧပြီက နွေဦးဖြစ်ပြီး ချယ်ရီ ပွင့်ပါတယ်။
       - でも、 わたし は 秋[あき] の ほう が 好[す]き です。 サッカー に いい 季節[きせつ] です から。: But I prefer autumn, as it's a good season for football. | Tetapi saya lebih suka musim gugur karena cocok untuk sepak bola. | ဒါပေမဲ့ ဘောလုံးကန်လို့ ကောင်းတဲ့ ဆောင်းဦးကို ပိုကြိုက်ပါတယ်။
       - 来年[らいねん] の 冬[ふゆ] は 北海道[ほっかいどう] で 雪[ゆき] を 見[み]たい です。: In winter next year I want to see snow in Hokkaido. | Musim dingin tahun depan saya ingin melihat salju di Hokkaido. | နောက်နှစ် ဆောင်းမှာ ဟော့ကိုင်းဒိုးမှာ နှင်း ကြည့်ချင်ပါတယ်။
     questions:
-      - ask: Which season does Min prefer? | Musim apa yang lebih disukai Min? | မင်းဆန်း ဘယ်ရာသီ ပိုကြိုက်သလဲ။
+      - ask: Which season does Min prefer? | Musim apa yang lebih disukai Min? | ကိုမင်း ဘယ်ရာသီ ပိုကြိုက်သလဲ။
         right: 秋[あき]
         wrong:
           - 春[はる]

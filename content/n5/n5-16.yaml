@@ -267,7 +267,7 @@ grammar:
       - あ、 玄関[げんかん] に ねこ <が> います。: Oh, there's a cat in the hall. | Oh, ada kucing di pintu masuk. | ဟော၊ ဝင်ပေါက်မှာ ကြောင် ရှိတယ်။
     exercises:
       - choose:
-          どれ <が> ミン さん の 自転車[じてんしゃ] です か。: Which is Min's bicycle? | Yang mana sepeda Min? | ဘယ်ဟာက မင်းဆန်းရဲ့ စက်ဘီးလဲ။
+          どれ <が> ミン さん の 自転車[じてんしゃ] です か。: Which is Min's bicycle? | Yang mana sepeda Min? | ဘယ်ဟာက ကိုမင်းရဲ့ စက်ဘီးလဲ။
         wrong:
           は: は cannot follow a question word. | は tidak mengikuti kata tanya. | အမေးစကားနောက် は မလိုက်ပါဘူး။
           を: です has no object. | です tidak punya objek. | です မှာ ကံ မရှိပါဘူး။
@@ -335,7 +335,7 @@ dialogues:
       - (min) 分[わ]かりました。 でも、 十二時[じゅうにじ] の ギター は わたし じゃありません よ。: I see. But the guitar at twelve wasn't me. | Baik. Tapi gitar pukul dua belas itu bukan saya. | ဟုတ်ကဲ့။ ဆယ့်နှစ်နာရီက ဂစ်တာကတော့ ကျွန်တော် မဟုတ်ဘူးနော်။
       - (ono) 知[し]って います。 あれ は うち の ケン です。: I know. That was our Ken. | Saya tahu. Itu Ken cucu saya. | သိပါတယ်။ အဲဒါ အိမ်က ကဲန်ပါ။
     questions:
-      - ask: What noise did Min make? | Bunyi apa yang ditimbulkan Min? | မင်းဆန်းကြောင့် ဘာအသံ ထွက်သလဲ။
+      - ask: What noise did Min make? | Bunyi apa yang ditimbulkan Min? | ကိုမင်းကြောင့် ဘာအသံ ထွက်သလဲ။
         right: 洗濯機[せんたくき]
         wrong:
           - ギター

@@ -333,7 +333,7 @@ dialogues:
       - (min) はい。 コピー も 必要[ひつよう] です か。: Right. Do you need a copy too? | Baik. Perlu fotokopi juga? | ဟုတ်ကဲ့။ မိတ္တူရော လိုလား။
       - (woman) いいえ、 結構[けっこう] です。 サイン を して、 あちら の 五番[ごばん] の 受付[うけつけ] に 渡[わた]して ください。: No, that's fine. Sign it and hand it in at desk five over there. | Tidak usah. Tanda tangani, lalu serahkan di loket lima di sana. | မလိုပါဘူး။ လက်မှတ်ထိုးပြီး ဟိုဘက် ကောင်တာ ၅ မှာ ပေးပါ။
     questions:
-      - ask: Where will Min write his name? | Di mana Min menulis namanya? | မင်းဆန်း နာမည်ကို ဘယ်မှာ ရေးမလဲ။
+      - ask: Where will Min write his name? | Di mana Min menulis namanya? | ကိုမင်း နာမည်ကို ဘယ်မှာ ရေးမလဲ။
         right: 左[ひだり] だけ
         wrong:
           - 右[みぎ] だけ

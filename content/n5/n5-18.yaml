@@ -366,7 +366,7 @@ dialogues:
       - (min) でも、 「宿題[しゅくだい] を やった 人[ひと] には」 と 言[い]いました よ。: But he said, “for those who did the homework”. | Tapi katanya, “bagi yang mengerjakan PR”. | “အိမ်စာ လုပ်တဲ့သူအတွက်” တဲ့နော်။
       - (emma) 今[いま] から 頑張[がんば]ります。: I'll get to work now. | Saya berjuang mulai sekarang. | အခုကစပြီး ကြိုးစားမယ်။
     questions:
-      - ask: How did Min find the meaning? | Bagaimana Min tahu artinya? | မင်းဆန်း အဓိပ္ပာယ် ဘယ်လို သိလဲ။
+      - ask: How did Min find the meaning? | Bagaimana Min tahu artinya? | ကိုမင်း အဓိပ္ပာယ် ဘယ်လို သိလဲ။
         right: 辞書[じしょ] を 見[み]た。
         wrong:
           - 先生[せんせい] に 聞[き]いた。

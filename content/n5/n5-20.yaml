@@ -19,7 +19,7 @@ words:
     - ううん、 まだ 食[た]べて いない。: No, I haven't eaten yet. | Nggak, belum makan. | ဟင့်အင်း၊ မစားရသေးဘူး။
   彼:
     - he; boyfriend | dia (laki-laki); pacar | သူ; ချစ်သူကောင်လေး
-    - ミン さん？ 彼[かれ] は 台所[だいどころ] だ よ。: Min? He's in the kitchen. | Min? Dia di dapur. | မင်းဆန်းလား။ သူ မီးဖိုချောင်မှာ။
+    - ミン さん？ 彼[かれ] は 台所[だいどころ] だ よ。: Min? He's in the kitchen. | Min? Dia di dapur. | ကိုမင်းလား။ သူ မီးဖိုချောင်မှာ။
   すく:
     - to get empty | menjadi kosong; lapar | ချောင်တယ်; (ဗိုက်) ဆာတယ်
     - おなか が すきました。: I'm hungry. | Saya lapar. | ဗိုက်ဆာပါပြီ။
@@ -254,11 +254,11 @@ passages:
     title: Come to dinner | Ayo makan malam | ညစာ လာစား
     lines:
       - ¶ エマ、 久[ひさ]しぶり！ 今度[こんど] の 土曜日[どようび]、 うち で ご飯[はん] を 食[た]べない？: Emma, it's been ages! Dinner at mine this Saturday? | Emma, lama tak jumpa! Sabtu ini makan di rumahku? | အမ်မာ၊ မတွေ့တာ ကြာပြီ။ ဒီစနေ အိမ်မှာ ထမင်းစားမလား။
-      - ミン が 魚[さかな] を 焼[や]いて、 わたし が 卵焼[たまごや]き を 作[つく]る んだ。: Min is grilling fish and I'm making omelette. | Min memanggang ikan, aku membuat telur dadar. | မင်းဆန်းက ငါးကင်၊ ငါက ကြက်ဥလိပ် လုပ်မှာ။
+      - ミン が 魚[さかな] を 焼[や]いて、 わたし が 卵焼[たまごや]き を 作[つく]る んだ。: Min is grilling fish and I'm making omelette. | Min memanggang ikan, aku membuat telur dadar. | ကိုမင်းက ငါးကင်၊ ငါက ကြက်ဥလိပ် လုပ်မှာ။
       - ケン も 来[く]る けど、 アルバイト が ある から 遅[おく]れる よ。: Ken's coming too, but he'll be late because of his job. | Ken juga datang, tapi telat karena kerja. | ကဲန်လည်း လာပေမဲ့ အလုပ်ရှိလို့ နောက်ကျမယ်။
       - 何[なに] も 買[か]わないで 来[き]て ね。: Don't buy anything, just come. | Datang saja tanpa membeli apa-apa. | ဘာမှ မဝယ်ဘဲ လာခဲ့နော်။
     questions:
-      - ask: What will Min cook? | Min memasak apa? | မင်းဆန်း ဘာချက်မလဲ။
+      - ask: What will Min cook? | Min memasak apa? | ကိုမင်း ဘာချက်မလဲ။
         right: 魚[さかな]
         wrong:
           - 卵焼[たまごや]き
