@@ -176,13 +176,14 @@ class DayDraft {
   }
 
   private needOf(skill: Skill): number {
-    if (this.isCatchingUp()) return this.overdue[skill];
+    const previous = this.planned.at(-1) ?? this.learner.history.today.find((block) => block.finished);
+    const monotony = 1 + this.timesToday[skill] + Number(previous?.skill === skill);
+    // The root keeps a large backlog of words from filling the whole day with one kind of practice.
+    if (this.isCatchingUp()) return Math.sqrt(this.overdue[skill]) / monotony;
     const share = this.workLeft[skill] / (sum(Object.values(this.workLeft)) || 1);
     const chapterOf = (each: Skill) => this.waiting[each][0]?.chapterNumber ?? Number.POSITIVE_INFINITY;
     const chaptersAhead = this.waiting[skill][0] ? chapterOf(skill) - Math.min(...SKILLS.map(chapterOf)) : 0;
     const urge = share * (this.teachesKana(skill) ? KANA_URGENCY : 1) + this.weaknessOf(skill);
-    const previous = this.planned.at(-1) ?? this.learner.history.today.find((block) => block.finished);
-    const monotony = 1 + this.timesToday[skill] + Number(previous?.skill === skill);
     return urge / monotony / (1 + chaptersAhead / 2);
   }
 

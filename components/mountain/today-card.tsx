@@ -82,7 +82,7 @@ function DaySummary({ today: { learner, plan, now } }: { today: Today }) {
         figures={[
           { label: t("finish.minutes"), value: Math.round(plan.spentSeconds / 60) },
           { label: t("finish.xp"), value: sum(blocks.map((block) => block.xp)) },
-          { label: t("finish.newCards"), value: sum(blocks.map((block) => block.newCards)) },
+          { label: t("finish.newCards"), value: sum(blocks.map((block) => (block.skill ? block.newCards : 0))) },
         ]}
       />
       {learnt.length > 0 && (

@@ -604,7 +604,7 @@ passages:
       - 綿密[めんみつ] に 案[あん] を 練[ね]り、関係者[かんけいしゃ] に 根回[ねまわ]し を 済[す]ませて から 臨[のぞ]む ので、進行[しんこう] は いつも 迅速[じんそく] だった。: I went in having worked out my plan meticulously and sounded everyone out, so proceedings were always swift.
       - ¶ ところが、全員[ぜんいん] が 賛成[さんせい]した はず の 勤務[きんむ] 制度[せいど] の 改革[かいかく] が、着手[ちゃくしゅ]して わずか 一[いっ]か月[げつ] で 頓挫[とんざ]した。: Yet a reform of our shifts, which everyone had supposedly backed, ground to a halt only a month after we began.
       - 個別[こべつ] に 話[はなし] を 聞[き]いて みる と、多[おお]く の 部下[ぶか] が 最初[さいしょ] から、現場[げんば] に 即[そく]した 案[あん] ではない と 感[かん]じて いた という。: When I spoke to them individually, many of my staff said they had felt from the start that the plan did not fit the shop floor.
-      - 「もう 上[うえ] と 話[はなし] が 済[す]んで いる のに、今更[いまさら] 言[い]って も 仕方[しかた] が ない と 思[おも]いました」。: "\"It had already been settled with those above, so I thought there was no point in speaking up so late.\""
+      - 「もう 上[うえ] と 話[はなし] が 済[す]んで いる のに、今更[いまさら] 言[い]って も 仕方[しかた] が ない と 思[おも]いました」。: '"It had already been settled with those above, so I thought there was no point in speaking up so late."'
       - その 一言[ひとこと] で、私[わたし] の 丁寧[ていねい] な 準備[じゅんび] こそ が 発言[はつげん] を 妨[さまた]げて いた の だ と 気[き]づいた。: That remark made me see that it was my own careful preparation that had kept people from speaking.
       - 完成[かんせい]した 案[あん] を 見[み]せられた 人[ひと] に できる の は、同調[どうちょう]する か、全体[ぜんたい] を 否定[ひてい]する か の どちら か しか ない。: People who are shown a finished plan can only go along with it or reject the whole thing.
       - そして、上司[じょうし] の 努力[どりょく] を 知[し]って いる 部下[ぶか] ほど、黙[だま]る ほう を 選[えら]んで しまう の で ある。: And the better they know how hard the boss has worked, the more likely they are to choose silence.

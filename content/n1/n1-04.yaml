@@ -560,7 +560,7 @@ passages:
       - インターネット で 調[しら]べれば 調[しら]べる ほど、後遺症[こういしょう] の 話[はなし] ばかり が 目[め] に 入[はい]り、何[なに] を 信[しん]じれば いい の か 分[わ]からなく なった。: The more I searched online, the more I saw nothing but stories of after-effects, until I no longer knew what to believe.
       - 次[つぎ] の 外来[がいらい] の 日[ひ]、思[おも]い切[き]って 「私[わたし] には 決[き]められません」 と 言[い]う と、医師[いし] は カルテ から 目[め] を 上[あ]げて、「来年[らいねん]、何[なに] を して いたい です か」 と 尋[たず]ねた。: At my next outpatient visit I plucked up the courage to say I could not decide, and the doctor looked up from my record and asked, "What do you want to be doing next year?"
       - 私[わたし] は、病気[びょうき] の こと を 忘[わす]れて 船[ふね] で 釣[つ]り を して いたい と 答[こた]えた。: I answered that I wanted to be out fishing in a boat, with my illness forgotten.
-      - 「それなら 手術[しゅじゅつ] を お 勧[すす]め します。あなた は、心配[しんぱい] を 抱[かか]えた まま 楽[たの]しめる 方[かた] では なさそう です から」。: "\"Then I recommend surgery. You don't strike me as someone who can enjoy himself with a worry hanging over him.\""
+      - 「それなら 手術[しゅじゅつ] を お 勧[すす]め します。あなた は、心配[しんぱい] を 抱[かか]えた まま 楽[たの]しめる 方[かた] では なさそう です から」。: '"Then I recommend surgery. You don''t strike me as someone who can enjoy himself with a worry hanging over him."'
       - ¶ その とき、ようやく 分[わ]かった。: At that moment I finally understood.
       - 人体[じんたい] について は 医師[いし] が 専門家[せんもんか] だ が、どう 暮[く]らしたい か について は、患者[かんじゃ] の ほう が 専門家[せんもんか] な の だ。: The doctor is the expert on the human body, but on how one wants to live, the expert is the patient.
       - 両方[りょうほう] の 知識[ちしき] を 持[も]ち寄[よ]らなければ、その 人[ひと] に 合[あ]った 治療[ちりょう] は 選[えら]べない。: Unless both bring their knowledge, the right treatment for that person cannot be chosen.

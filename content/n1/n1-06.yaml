@@ -545,7 +545,7 @@ passages:
       - 傷[いた]む の が 家[いえ] だけ なら まだしも、ひび の 入[はい]った 塀[へい] は 通学路[つうがくろ] に 面[めん]して いる。: If only the house were at risk it would be one thing, but the cracked wall faces the road that children take to school.
       - 近隣[きんりん] に 迷惑[めいわく] を かける 前[まえ] に 取[と]り壊[こわ]そう と、私[わたし] は 大工[だいく] さん を 呼[よ]んだ。: Meaning to pull the place down before it troubled the neighbours, I called a carpenter.
       - ¶ ところが、床下[ゆかした] から ほこり まみれ で 出[で]て きた 大工[だいく] さん は、「これ を 壊[こわ]す んです か」 と 言[い]う。: But when he came out from under the floor, covered in dust, he said, "You're going to knock this down?"
-      - 「外観[がいかん] は みすぼらしい です が、柱[はしら] と いい 土台[どだい] と いい、申[もう]し分[ぶん]ない。今[いま] これ だけ の 木[き] は 到底[とうてい] 手[て] に 入[はい]りません よ」。: "\"It looks shabby outside, but the pillars and the foundation are faultless. You couldn't possibly get timber like this today.\""
+      - 「外観[がいかん] は みすぼらしい です が、柱[はしら] と いい 土台[どだい] と いい、申[もう]し分[ぶん]ない。今[いま] これ だけ の 木[き] は 到底[とうてい] 手[て] に 入[はい]りません よ」。: '"It looks shabby outside, but the pillars and the foundation are faultless. You couldn''t possibly get timber like this today."'
       - 雨漏[あまも]り を 直[なお]して 耐震[たいしん] の 補強[ほきょう] を する と、費用[ひよう] は 解体[かいたい] の 三倍[さんばい] に なる という。: Fixing the roof and reinforcing it against earthquakes, he said, would cost three times as much as demolition.
       - 七十[ななじゅう] を 過[す]ぎた 私[わたし] に、住[す]み もしない 家[いえ] に それ だけ 出[だ]す 理由[りゆう] は なかった。: Past seventy, I had no reason to spend that much on a house I would not even live in.
       - 孫[まご] の ケン と きたら、早[はや]く 売[う]って 旅行[りょこう] に でも 行[い]こう と 言[い]う ばかり で、相談[そうだん] の 相手[あいて] にも ならない。: As for that grandson of mine, all he says is that I should sell up quickly and take us on a trip, so he is no use to consult.

@@ -250,7 +250,7 @@ words:
     - お詫[わ]び の しるし に、お菓子[かし] を 持[も]って 伺[うかが]った。: I called with a box of sweets as a token of apology.
   謙譲:
     - humility | kerendahan hati | နှိမ့်ချခြင်း
-    - 「伺[うかが]う」 は 自分[じぶん] を 低[ひく]く する 謙譲[けんじょう] の 表現[ひょうげん] だ。: "\"Ukagau\" is an expression of humility that lowers the speaker."
+    - 「伺[うかが]う」 は 自分[じぶん] を 低[ひく]く する 謙譲[けんじょう] の 表現[ひょうげん] だ。: '"Ukagau" is an expression of humility that lowers the speaker.'
   主賓:
     - guest of honour | tamu kehormatan | အထူးဧည့်သည်တော်
     - 主賓[しゅひん] には 一番[いちばん] 奥[おく] の 席[せき] に 座[すわ]って いただく。: The guest of honour is given the seat furthest from the door.

@@ -1,8 +1,7 @@
 n1-01:
   title: Changing jobs | Pindah kerja | အလုပ်ပြောင်းခြင်း
   goal: Explain your career and why you want a new post | Menjelaskan riwayat karier dan alasan melamar posisi baru | ကိုယ့်အလုပ်အတွေ့အကြုံနဲ့ ရာထူးသစ် လျှောက်ရတဲ့ အကြောင်းရင်းကို ရှင်းပြနိုင်မယ်
-  words:
-    半年[はんとし] 去[さ]る 喜[よろこ]び 高[たか]める 知[し]り合[あ]う
+  words: 半年[はんとし] 去[さ]る 喜[よろこ]び 高[たか]める 知[し]り合[あ]う
     辞職[じしょく] 従来[じゅうらい] 若手[わかて] 幹部[かんぶ] 一切[いっさい]@adverb
     向上[こうじょう] 部門[ぶもん] 経緯[けいい] 報酬[ほうしゅう] 地元[じもと]
     意向[いこう] 軌道[きどう] 公募[こうぼ] 所属[しょぞく] 定年[ていねん]
@@ -33,8 +32,7 @@ n1-01:
 n1-02:
   title: Leading a meeting | Memimpin rapat | အစည်းအဝေး ဦးဆောင်ခြင်း
   goal: Steer a team from disagreement to a decision | Mengarahkan tim dari beda pendapat menuju keputusan | သဘောထားကွဲနေတဲ့ အဖွဲ့ကို ဆုံးဖြတ်ချက်ရအောင် ဦးဆောင်နိုင်မယ်
-  words:
-    深[ふか]める 引[ひ]っ張[ぱ]る 適当[てきとう] 語[かた]る 前日[ぜんじつ]
+  words: 深[ふか]める 引[ひ]っ張[ぱ]る 適当[てきとう] 語[かた]る 前日[ぜんじつ]
     構想[こうそう] 是正[ぜせい] 主導[しゅどう] 開催[かいさい] 成果[せいか]
     進展[しんてん] 趣旨[しゅし] 態勢[たいせい] 権限[けんげん] 意図[いと]
     主催[しゅさい] 取[と]りまとめる 単独[たんどく] 懸念[けねん] 枠[わく]
@@ -65,8 +63,7 @@ n1-02:
 n1-03:
   title: The care plan | Rencana perawatan | ပြုစုစောင့်ရှောက်ရေး အစီအစဉ်
   goal: Report a resident's condition and argue for care with dignity | Melaporkan kondisi penghuni dan mengusulkan perawatan yang bermartabat | ဘိုးဘွားရဲ့ အခြေအနေကို တင်ပြပြီး ဂုဏ်သိက္ခာရှိတဲ့ ပြုစုမှုကို အဆိုပြုနိုင်မယ်
-  words:
-    温[あたた]まる 閉[と]じる 努[つと]める 日記[にっき] 嫌[きら]う
+  words: 温[あたた]まる 閉[と]じる 努[つと]める 日記[にっき] 嫌[きら]う
     措置[そち] 意思[いし] 骨髄[こつずい] 受[う]け止[と]める 高齢[こうれい]
     看護[かんご] 対話[たいわ] 終始[しゅうし]@adverb 長寿[ちょうじゅ] 拘束[こうそく]
     自主[じしゅ] 視覚[しかく] 頻繁[ひんぱん] 裸[はだか] 奉仕[ほうし]
@@ -96,8 +93,7 @@ n1-03:
 n1-04:
   title: What the doctor said | Penjelasan dokter | ဆရာဝန်ရဲ့ ရှင်းပြချက်
   goal: Follow a diagnosis and weigh up a treatment | Memahami diagnosis dan menimbang pengobatan | ရောဂါစစ်ဆေးချက်ကို နားလည်ပြီး ကုသနည်းကို ချိန်ဆနိုင်မယ်
-  words:
-    移植[いしょく] 細胞[さいぼう] 肺炎[はいえん] 臨床[りんしょう] 後遺症[こういしょう]
+  words: 移植[いしょく] 細胞[さいぼう] 肺炎[はいえん] 臨床[りんしょう] 後遺症[こういしょう]
     作用[さよう] 体質[たいしつ] 依存[いぞん] 疾患[しっかん] 診療[しんりょう]
     療養[りょうよう] 糖尿病[とうにょうびょう] 兆[きざ]し 人体[じんたい] 顕著[けんちょ]
     胎児[たいじ] 細菌[さいきん] 良好[りょうこう] 中毒[ちゅうどく] 予防接種[よぼうせっしゅ]
@@ -126,8 +122,7 @@ n1-04:
 n1-05:
   title: Applying for permanent residence | Mengajukan izin tinggal tetap | အမြဲတမ်းနေထိုင်ခွင့် လျှောက်ခြင်း
   goal: Read official rules and put an application in order | Membaca peraturan resmi dan melengkapi permohonan | ရုံးစည်းမျဉ်းတွေကို ဖတ်ပြီး လျှောက်လွှာကို ပြည့်စုံအောင် ပြင်ဆင်နိုင်မယ်
-  words:
-    専門家[せんもんか] 市内[しない] 勤務先[きんむさき] センター 申請書[しんせいしょ]
+  words: 専門家[せんもんか] 市内[しない] 勤務先[きんむさき] センター 申請書[しんせいしょ]
     虞[おそれ] 職員[しょくいん] 居住[きょじゅう] 特例[とくれい] 名簿[めいぼ]
     施行[しこう] 加入[かにゅう] 暫定[ざんてい] 認可[にんか] 届[とど]け出[で]
     遵守[じゅんしゅ] 庁舎[ちょうしゃ] 現行[げんこう] 附属[ふぞく] 本名[ほんみょう]
@@ -157,8 +152,7 @@ n1-05:
 n1-06:
   title: An old house | Rumah tua | အိမ်ဟောင်းတစ်လုံး
   goal: Judge a property and discuss its repair | Menilai properti dan membahas perbaikannya | အိမ်ခြံမြေကို အကဲဖြတ်ပြီး ပြုပြင်ဖို့ ဆွေးနွေးနိုင်မယ်
-  words:
-    内部[ないぶ] 住[す]み心地[ごこち] 近郊[きんこう] 芝[しば] 解体[かいたい]
+  words: 内部[ないぶ] 住[す]み心地[ごこち] 近郊[きんこう] 芝[しば] 解体[かいたい]
     撤去[てっきょ] 相場[そうば] 側面[そくめん] 鑑定[かんてい] 宿舎[しゅくしゃ]
     亀裂[きれつ] 着工[ちゃっこう] 近隣[きんりん] 閉鎖[へいさ] 棟[むね]
     丈[たけ] 配置[はいち] 土台[どだい] 溝[みぞ] 囲碁[いご]
@@ -187,8 +181,7 @@ n1-06:
 n1-07:
   title: Formal thanks and apologies | Terima kasih dan permintaan maaf resmi | တရားဝင် ကျေးဇူးတင်ခြင်းနဲ့ တောင်းပန်ခြင်း
   goal: Write a formal letter and answer a serious complaint | Menulis surat resmi dan menanggapi keluhan serius | ရုံးသုံးစာ ရေးပြီး ကြီးလေးတဲ့ တိုင်ကြားချက်ကို ဖြေရှင်းနိုင်မယ်
-  words:
-    当社[とうしゃ] 皆様[みなさま] 注文[ちゅうもん] 日頃[ひごろ] 通常[つうじょう]
+  words: 当社[とうしゃ] 皆様[みなさま] 注文[ちゅうもん] 日頃[ひごろ] 通常[つうじょう]
     賠償[ばいしょう] 謝礼[しゃれい] 不服[ふふく] 繁栄[はんえい] 冒頭[ぼうとう]@noun
     名誉[めいよ] 料亭[りょうてい] 痛感[つうかん] 最善[さいぜん] 接待[せったい]
     好意[こうい] 遺憾[いかん] 何[なん]とも 披露[ひろう] 敬称[けいしょう]
@@ -218,8 +211,7 @@ n1-07:
 n1-08:
   title: Negotiating a contract | Merundingkan kontrak | စာချုပ် ညှိနှိုင်းခြင်း
   goal: Bargain over terms and read the small print | Menawar syarat dan membaca rincian kontrak | စည်းကမ်းချက်တွေကို ညှိနှိုင်းပြီး အသေးစိတ်ကို ဖတ်နိုင်မယ်
-  words:
-    双方[そうほう] 調印[ちょういん] 拒否[きょひ] 確保[かくほ] 業者[ぎょうしゃ]
+  words: 双方[そうほう] 調印[ちょういん] 拒否[きょひ] 確保[かくほ] 業者[ぎょうしゃ]
     関税[かんぜい] 協定[きょうてい] 運用[うんよう] 要請[ようせい] 実質[じっしつ]
     思惑[おもわく] 実情[じつじょう] 解除[かいじょ] 迫[せま]る 受注[じゅちゅう]
     条項[じょうこう] 提供[ていきょう] 侵害[しんがい] 折衝[せっしょう] 強硬[きょうこう]
@@ -249,8 +241,7 @@ n1-08:
 n1-09:
   title: Opening a restaurant | Membuka restoran | စားသောက်ဆိုင် ဖွင့်ခြင်း
   goal: Present a business plan and talk about its money | Memaparkan rencana usaha dan membahas keuangannya | လုပ်ငန်းအစီအစဉ်ကို တင်ပြပြီး ငွေရေးကြေးရေး ဆွေးနွေးနိုင်မယ်
-  words:
-    資産[しさん] 売[う]れ行[ゆ]き 決算[けっさん] 集計[しゅうけい] 発足[ほっそく]
+  words: 資産[しさん] 売[う]れ行[ゆ]き 決算[けっさん] 集計[しゅうけい] 発足[ほっそく]
     創立[そうりつ] 資本金[しほんきん] 直面[ちょくめん] 試算[しさん] 再建[さいけん]
     利子[りし] 確立[かくりつ] 厘[りん] 帳簿[ちょうぼ] 運営[うんえい]
     苦境[くきょう] 調達[ちょうたつ] 創業[そうぎょう] 基金[ききん] 傘下[さんか]
@@ -278,8 +269,7 @@ n1-09:
 n1-10:
   title: On the production line | Di lini produksi | ထုတ်လုပ်ရေးလိုင်းမှာ
   goal: Trace a defect and report its cause | Menelusuri cacat produk dan melaporkan penyebabnya | ချို့ယွင်းချက်ကို ခြေရာခံပြီး အကြောင်းရင်းကို တင်ပြနိုင်မယ်
-  words:
-    取[と]り扱[あつか]い 分離[ぶんり] 軸[じく] 鉄鋼[てっこう] 方式[ほうしき]
+  words: 取[と]り扱[あつか]い 分離[ぶんり] 軸[じく] 鉄鋼[てっこう] 方式[ほうしき]
     操縦[そうじゅう] 短縮[たんしゅく] 繊維[せんい] 弁[べん] 一連[いちれん]
     固定[こてい] 綱[つな] 制御[せいぎょ] 究明[きゅうめい] 爆破[ばくは]
     混合[こんごう] 膨張[ぼうちょう] 操業[そうぎょう] 搭載[とうさい] 労災[ろうさい]
@@ -309,8 +299,7 @@ n1-10:
 n1-11:
   title: After the disaster | Setelah bencana | သဘာဝဘေး ကျရောက်ပြီးနောက်
   goal: Follow emergency reports and help with relief | Mengikuti laporan darurat dan membantu korban | အရေးပေါ်သတင်းတွေကို နားလည်ပြီး ကယ်ဆယ်ရေးမှာ ကူညီနိုင်မယ်
-  words:
-    復興[ふっこう] 警戒[けいかい] 現地[げんち] 食糧[しょくりょう] 犠牲[ぎせい]
+  words: 復興[ふっこう] 警戒[けいかい] 現地[げんち] 食糧[しょくりょう] 犠牲[ぎせい]
     救済[きゅうさい] 依然[いぜん]として@adverb 募金[ぼきん] 上空[じょうくう] 脅威[きょうい]
     騒動[そうどう] 教訓[きょうくん] 連帯[れんたい] 勧告[かんこく] 脱出[だっしゅつ]
     相次[あいつ]ぐ 捜索[そうさく] 飢餓[きが] 沿岸[えんがん] 補給[ほきゅう]
@@ -339,8 +328,7 @@ n1-11:
 n1-12:
   title: A judge of character | Menilai watak | လူကဲခတ်ခြင်း
   goal: Describe a person's character with nuance | Menggambarkan watak orang secara halus | လူတစ်ယောက်ရဲ့ စရိုက်ကို အသေးစိတ် ဖော်ပြနိုင်မယ်
-  words:
-    豪快[ごうかい] 忠実[ちゅうじつ] 敏感[びんかん] 天才[てんさい] 口調[くちょう]
+  words: 豪快[ごうかい] 忠実[ちゅうじつ] 敏感[びんかん] 天才[てんさい] 口調[くちょう]
     英雄[えいゆう] 賢明[けんめい] 己[おのれ] 異性[いせい] 小柄[こがら]
     理性[りせい] 果敢[かかん] 紳士[しんし] 手本[てほん] 淡泊[たんぱく]
     冷淡[れいたん] 風格[ふうかく] 奔放[ほんぽう] 寛容[かんよう] 俺[おれ]
@@ -370,8 +358,7 @@ n1-12:
 n1-13:
   title: Mixed feelings | Perasaan campur aduk | ရောထွေးနေတဲ့ ခံစားချက်များ
   goal: Put complicated feelings into words | Mengungkapkan perasaan yang rumit | ရှုပ်ထွေးတဲ့ ခံစားချက်တွေကို စကားနဲ့ ဖော်ပြနိုင်မယ်
-  words:
-    苦悩[くのう] 心境[しんきょう] 興奮[こうふん] 惜[お]しむ 孤児[こじ]
+  words: 苦悩[くのう] 心境[しんきょう] 興奮[こうふん] 惜[お]しむ 孤児[こじ]
     情熱[じょうねつ] 願望[がんぼう] 戸惑[とまど]い 確信[かくしん] 悩[なや]ます
     愛[いと]しい 心情[しんじょう] 待[ま]ち望[のぞ]む 驚異[きょうい] 屈辱[くつじょく]
     情緒[じょうちょ] 予感[よかん] 痛切[つうせつ] 待望[たいぼう] 開[ひら]き直[なお]る
@@ -400,8 +387,7 @@ n1-13:
 n1-14:
   title: Falling out and making up | Bertengkar dan berbaikan | စိတ်ဝမ်းကွဲခြင်းနဲ့ ပြန်သင့်မြတ်ခြင်း
   goal: Hear both sides of a quarrel and help to settle it | Mendengar kedua pihak dan membantu mendamaikan | နှစ်ဖက်စကားကို နားထောင်ပြီး ဖျန်ဖြေပေးနိုင်မယ်
-  words:
-    同士[どうし] 反発[はんぱつ] 阻[はば]む 筋[すじ] 行為[こうい]
+  words: 同士[どうし] 反発[はんぱつ] 阻[はば]む 筋[すじ] 行為[こうい]
     一方的[いっぽうてき] 強制[きょうせい] 振[ふ]り回[まわ]す 関与[かんよ] 対決[たいけつ]
     断固[だんこ] 調停[ちょうてい] 介入[かいにゅう] 見放[みはな]す 騒[さわ]ぎ
     決[き]め付[つ]ける 真意[しんい] 発端[ほったん] 報復[ほうふく] 理屈[りくつ]
@@ -430,8 +416,7 @@ n1-14:
 n1-15:
   title: The cook's craft | Keahlian juru masak | စားဖိုမှူးရဲ့ ပညာ
   goal: Describe ingredients, methods and flavours exactly | Menjelaskan bahan, cara masak, dan rasa dengan tepat | ပါဝင်ပစ္စည်း၊ ချက်နည်းနဲ့ အရသာကို တိတိကျကျ ပြောနိုင်မယ်
-  words:
-    宴[うたげ] 粘[ねば]り 濃厚[のうこう] 腐敗[ふはい] 大豆[だいず]
+  words: 宴[うたげ] 粘[ねば]り 濃厚[のうこう] 腐敗[ふはい] 大豆[だいず]
     絶妙[ぜつみょう] 桃[もも] 陶器[とうき] 塊[かたまり] 加味[かみ]
     汁[しる] 丹念[たんねん] 殻[から] 発酵[はっこう] 梨[なし]
     堪能[たんのう] 鉢[はち] 泡[あわ] 醸造[じょうぞう] 納豆[なっとう]
@@ -460,8 +445,7 @@ n1-15:
 n1-16:
   title: Weddings and funerals | Pernikahan dan pemakaman | မင်္ဂလာဆောင်နဲ့ အသုဘ
   goal: Say the right thing at a family ceremony | Bertutur dengan tepat dalam upacara keluarga | သာရေးနာရေးမှာ သင့်တော်တဲ့ စကားကို ပြောနိုင်မယ်
-  words:
-    葬儀[そうぎ] 遺体[いたい] 節目[ふしめ] 追悼[ついとう] 魂[たましい]
+  words: 葬儀[そうぎ] 遺体[いたい] 節目[ふしめ] 追悼[ついとう] 魂[たましい]
     故人[こじん] 墓地[ぼち] 喪主[もしゅ] 後継[こうけい] 語[かた]らう
     嫁[よめ] 生前[せいぜん] 遺骨[いこつ] 親族[しんぞく] 慣例[かんれい]
     生誕[せいたん] 義父[ぎふ] 孝行[こうこう] 慣習[かんしゅう] 天国[てんごく]
@@ -491,8 +475,7 @@ n1-16:
 n1-17:
   title: The business pages | Halaman ekonomi | စီးပွားရေး သတင်းကဏ္ဍ
   goal: Follow an analysis of prices, markets and jobs | Memahami analisis harga, pasar, dan lapangan kerja | ဈေးနှုန်း၊ ဈေးကွက်နဲ့ အလုပ်အကိုင် သုံးသပ်ချက်ကို နားလည်နိုင်မယ်
-  words:
-    見直[みなお]し 証券[しょうけん] 情勢[じょうせい] 比例[ひれい] 緩和[かんわ]
+  words: 見直[みなお]し 証券[しょうけん] 情勢[じょうせい] 比例[ひれい] 緩和[かんわ]
     促進[そくしん] 動向[どうこう] 株価[かぶか] 背景[はいけい] 実態[じったい]
     打撃[だげき] 運輸[うんゆ] 首都圏[しゅとけん] 低迷[ていめい] 財源[ざいげん]
     補助[ほじょ] 円高[えんだか] 要因[よういん] 参入[さんにゅう] 増税[ぞうぜい]
@@ -521,8 +504,7 @@ n1-17:
 n1-18:
   title: Election season | Musim pemilu | ရွေးကောက်ပွဲ ရာသီ
   goal: Compare policies and read a political editorial | Membandingkan kebijakan dan membaca tajuk politik | မူဝါဒတွေကို နှိုင်းယှဉ်ပြီး နိုင်ငံရေး အယ်ဒီတာ့အာဘော်ကို ဖတ်နိုင်မယ်
-  words:
-    推進[すいしん] 決議[けつぎ] 首脳[しゅのう] 機構[きこう] 献金[けんきん]
+  words: 推進[すいしん] 決議[けつぎ] 首脳[しゅのう] 機構[きこう] 献金[けんきん]
     総会[そうかい] 閣僚[かくりょう] 論議[ろんぎ] 秘書[ひしょ] 宣言[せんげん]
     審議[しんぎ] 協会[きょうかい] 外相[がいしょう] 同盟[どうめい] 民主[みんしゅ]
     辞任[じにん]@suru 疑惑[ぎわく] 権力[けんりょく] 連盟[れんめい] 官僚[かんりょう]
@@ -552,8 +534,7 @@ n1-18:
 n1-19:
   title: In court | Di pengadilan | တရားရုံးမှာ
   goal: Follow a case from arrest to verdict | Mengikuti perkara dari penangkapan sampai putusan | အမှုတစ်ခုကို ဖမ်းဆီးချိန်ကနေ စီရင်ချက်အထိ နားလည်နိုင်မယ်
-  words:
-    訴訟[そしょう] 銃[じゅう] 証人[しょうにん] 監視[かんし] 被告[ひこく]
+  words: 訴訟[そしょう] 銃[じゅう] 証人[しょうにん] 監視[かんし] 被告[ひこく]
     暗殺[あんさつ] 検察[けんさつ] 懲役[ちょうえき] 制裁[せいさい] 麻薬[まやく]
     正義[せいぎ] 原告[げんこく] 死刑[しけい] 起訴[きそ] 言[い]い渡[わた]す
     執行[しっこう] 検事[けんじ] 補償[ほしょう] 押[お]し入[い]る 殺害[さつがい]
@@ -582,8 +563,7 @@ n1-19:
 n1-20:
   title: News and rumour | Berita dan desas-desus | သတင်းနဲ့ ကောလာဟလ
   goal: Question a story's sources and slant | Mengkritisi sumber dan keberpihakan berita | သတင်းရဲ့ ရင်းမြစ်နဲ့ ဘက်လိုက်မှုကို ဆန်းစစ်နိုင်မယ်
-  words:
-    広報[こうほう] 出演[しゅつえん] 見方[みかた] 映像[えいぞう] 拡散[かくさん]
+  words: 広報[こうほう] 出演[しゅつえん] 見方[みかた] 映像[えいぞう] 拡散[かくさん]
     反響[はんきょう] 公開[こうかい] 中継[ちゅうけい] 主演[しゅえん] 視聴率[しちょうりつ]
     特集[とくしゅう] 無線[むせん] 連日[れんじつ] 掲載[けいさい] 波紋[はもん]
     風潮[ふうちょう] 連載[れんさい] 告発[こくはつ] 詳細[しょうさい] 著作権[ちょさくけん]
@@ -612,8 +592,7 @@ n1-20:
 n1-21:
   title: Writing a thesis | Menulis tesis | ကျမ်းပြုခြင်း
   goal: Follow an abstract argument and make your own | Memahami dan menyusun argumen abstrak | သဘောတရားရေးရာ အဆိုကို နားလည်ပြီး ကိုယ်တိုင် တင်ပြနိုင်မယ်
-  words:
-    塾[じゅく] 視野[しや] 認識[にんしき] 要旨[ようし] 手法[しゅほう]
+  words: 塾[じゅく] 視野[しや] 認識[にんしき] 要旨[ようし] 手法[しゅほう]
     具体[ぐたい] 原点[げんてん] 著書[ちょしょ] 知的[ちてき] 理論[りろん]
     形態[けいたい] 工学[こうがく] 根本[こんぽん] 演習[えんしゅう] 概念[がいねん]
     思考[しこう] 法学[ほうがく] 本質[ほんしつ] 領域[りょういき] 実践[じっせん]
@@ -642,8 +621,7 @@ n1-21:
 n1-22:
   title: From atoms to stars | Dari atom hingga bintang | အက်တမ်ကနေ ကြယ်တွေအထိ
   goal: Understand a talk on science and energy | Memahami ceramah tentang sains dan energi | သိပ္ပံနဲ့ စွမ်းအင် ဟောပြောချက်ကို နားလည်နိုင်မယ်
-  words:
-    分裂[ぶんれつ] 統合[とうごう] 革命[かくめい] 原発[げんぱつ] 増殖[ぞうしょく]
+  words: 分裂[ぶんれつ] 統合[とうごう] 革命[かくめい] 原発[げんぱつ] 増殖[ぞうしょく]
     原油[げんゆ] 遺伝子[いでんし] 核[かく] 複合[ふくごう] 放射能[ほうしゃのう]
     駆動[くどう] 恐竜[きょうりゅう] 立体[りったい] 発射[はっしゃ] 炭素[たんそ]
     繁殖[はんしょく] 磁気[じき] 窒素[ちっそ] 鉱山[こうざん] 模型[もけい]
@@ -672,8 +650,7 @@ n1-22:
 n1-23:
   title: The final match | Pertandingan final | ဗိုလ်လုပွဲ
   goal: Follow a commentary and talk about winning and losing | Mengikuti ulasan pertandingan dan membahas menang kalah | ပွဲဝေဖန်ချက်ကို နားလည်ပြီး အနိုင်အရှုံးအကြောင်း ပြောနိုင်မယ်
-  words:
-    復帰[ふっき] 戦術[せんじゅつ] 連覇[れんぱ] 勝[まさ]る 投手[とうしゅ]
+  words: 復帰[ふっき] 戦術[せんじゅつ] 連覇[れんぱ] 勝[まさ]る 投手[とうしゅ]
     懸命[けんめい] 本塁打[ほんるいだ] 旗[はた] 獲得[かくとく] 柔道[じゅうどう]
     先制[せんせい] 復活[ふっかつ] 満塁[まんるい] 強烈[きょうれつ] 対抗[たいこう]
     樹立[じゅりつ] 打者[だしゃ] 不調[ふちょう] 闘争[とうそう] 横綱[よこづな]
@@ -703,8 +680,7 @@ n1-23:
 n1-24:
   title: Living off the land | Hidup dari alam | တောင်ယာနဲ့ အသက်မွေးခြင်း
   goal: Discuss farming, fishing and wildlife | Membahas pertanian, perikanan, dan satwa liar | စိုက်ပျိုးရေး၊ ငါးဖမ်းလုပ်ငန်းနဲ့ တောရိုင်းတိရစ္ဆာန်အကြောင်း ဆွေးနွေးနိုင်မယ်
-  words:
-    柳[やなぎ] 小川[おがわ] 故郷[こきょう] 虎[とら] 雄[おす]
+  words: 柳[やなぎ] 小川[おがわ] 故郷[こきょう] 虎[とら] 雄[おす]
     捕鯨[ほげい] 穂[ほ] 風土[ふうど] 鶴[つる] 麻[あさ]
     飼育[しいく] 樹木[じゅもく] 菊[きく] 広大[こうだい] 湿地[しっち]
     種子[しゅし] 鹿[しか] 郷土[きょうど] 沼[ぬま] 野外[やがい]
@@ -733,8 +709,7 @@ n1-24:
 n1-25:
   title: The length of Japan | Menjelajahi Jepang | ဂျပန်တစ်နံတစ်လျား
   goal: Read travel writing and describe a region | Membaca kisah perjalanan dan menggambarkan suatu daerah | ခရီးသွားဆောင်းပါး ဖတ်ပြီး ဒေသတစ်ခုအကြောင်း ဖော်ပြနိုင်မယ်
-  words:
-    船舶[せんぱく] 韓国[かんこく] 路線[ろせん] 旅客[りょかく] 潮[しお]
+  words: 船舶[せんぱく] 韓国[かんこく] 路線[ろせん] 旅客[りょかく] 潮[しお]
     航海[こうかい] 余暇[よか] 沖縄[おきなわ] 時折[ときおり] 浦[うら]
     岐阜[ぎふ] 繁華街[はんかがい] 経路[けいろ] 探検[たんけん] 潮流[ちょうりゅう]
     景観[けいかん] 市街[しがい] 便[びん] 暗礁[あんしょう] 阪神[はんしん]
@@ -763,8 +738,7 @@ n1-25:
 n1-26:
   title: Shrines, temples and crafts | Kuil dan kerajinan | နတ်ကွန်း၊ ဘုရားကျောင်းနဲ့ လက်မှုပညာ
   goal: Explain a belief or a tradition to a visitor | Menjelaskan kepercayaan atau tradisi kepada pengunjung | ယုံကြည်မှုနဲ့ ရိုးရာဓလေ့ကို ဧည့်သည်အား ရှင်းပြနိုင်မယ်
-  words:
-    竜[りゅう] 神宮[じんぐう] 狂言[きょうげん] 塚[つか] 錦[にしき]
+  words: 竜[りゅう] 神宮[じんぐう] 狂言[きょうげん] 塚[つか] 錦[にしき]
     文化財[ぶんかざい] 盆[ぼん] 仏教[ぶっきょう] 調和[ちょうわ] 鬼[おに]
     信者[しんじゃ] 紫[むらさき] 能楽[のうがく] 僧[そう] 黄金[おうごん]
     陶芸[とうげい] 住職[じゅうしょく] 悪魔[あくま] 風俗[ふうぞく] 祈[いの]り
@@ -793,8 +767,7 @@ n1-26:
 n1-27:
   title: Castles and emperors | Kastel dan kaisar | ရဲတိုက်နဲ့ ဧကရာဇ်များ
   goal: Follow a museum's account of Japanese history | Memahami paparan museum tentang sejarah Jepang | ပြတိုက်က ဂျပန်သမိုင်း ရှင်းလင်းချက်ကို နားလည်နိုင်မယ်
-  words:
-    皇太子[こうたいし] 姫[ひめ] 明治[めいじ] 追放[ついほう] 変革[へんかく]
+  words: 皇太子[こうたいし] 姫[ひめ] 明治[めいじ] 追放[ついほう] 変革[へんかく]
     古墳[こふん] 歴代[れきだい] 皇后[こうごう] 様相[ようそう] 末期[まっき]
     弥生[やよい] 皇室[こうしつ] 波乱[はらん] 殿下[でんか] 階級[かいきゅう]
     盾[たて] 維新[いしん] 皇居[こうきょ] 陛下[へいか] 反乱[はんらん]
@@ -824,8 +797,7 @@ n1-27:
 n1-28:
   title: War and peace | Perang dan damai | စစ်နဲ့ ငြိမ်းချမ်းရေး
   goal: Understand a witness's story and world news | Memahami kesaksian dan berita dunia | မျက်မြင်သက်သေရဲ့ ပြောပြချက်နဲ့ ကမ္ဘာ့သတင်းကို နားလည်နိုင်မယ်
-  words:
-    防衛[ぼうえい] 軍事[ぐんじ] 勢力[せいりょく] 民族[みんぞく] 連邦[れんぽう]
+  words: 防衛[ぼうえい] 軍事[ぐんじ] 勢力[せいりょく] 民族[みんぞく] 連邦[れんぽう]
     加盟[かめい] 停戦[ていせん] 自衛隊[じえいたい] 協議[きょうぎ] 国連[こくれん]
     部隊[ぶたい] 先進国[せんしんこく] 武力[ぶりょく] 領土[りょうど] 会談[かいだん]
     国防[こくぼう] 戦闘[せんとう] 核兵器[かくへいき] 少数[しょうすう] 大使[たいし]
@@ -854,8 +826,7 @@ n1-28:
 n1-29:
   title: Page and stage | Sastra dan panggung | စာပေနဲ့ ဇာတ်ခုံ
   goal: Read a review and say why a work moves you | Membaca ulasan dan menjelaskan mengapa suatu karya menyentuh | ဝေဖန်စာ ဖတ်ပြီး လက်ရာတစ်ခုက ဘာကြောင့် ရင်ထဲထိလဲ ပြောနိုင်မယ်
-  words:
-    短歌[たんか] 劇団[げきだん] 構図[こうず] 文学[ぶんがく] 創造[そうぞう]
+  words: 短歌[たんか] 劇団[げきだん] 構図[こうず] 文学[ぶんがく] 創造[そうぞう]
     題材[だいざい] 琴[こと] 開幕[かいまく] 個展[こてん] 原作[げんさく]
     画廊[がろう] 幻想[げんそう] 象徴[しょうちょう] 舞踊[ぶよう] 童謡[どうよう]
     描写[びょうしゃ] 上演[じょうえん] 朗読[ろうどく] 出品[しゅっぴん] 幻[まぼろし]
@@ -884,8 +855,7 @@ n1-29:
 n1-30:
   title: The summit | Puncak | တောင်ထိပ်
   goal: Describe a landscape and look back on a long journey | Melukiskan pemandangan dan mengenang perjalanan panjang | ရှုခင်းကို ဖော်ပြပြီး ခရီးရှည်ကို ပြန်ပြောင်း ပြောပြနိုင်မယ်
-  words:
-    標高[ひょうこう] 志[こころざし] 源[みなもと] 山岳[さんがく] 運命[うんめい]
+  words: 標高[ひょうこう] 志[こころざし] 源[みなもと] 山岳[さんがく] 運命[うんめい]
     斜面[しゃめん] 全[まっと]うする 大地[だいち] 信念[しんねん] 同志[どうし]
     奇跡[きせき] 前途[ぜんと] 決意[けつい] 思[おも]い起[お]こす 高原[こうげん]
     暁[あかつき] 青春[せいしゅん] 山頂[さんちょう] 念願[ねんがん] 懐[なつ]かしむ

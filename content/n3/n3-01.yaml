@@ -226,7 +226,7 @@ grammar:
       - choose:
           店[みせ] が <混[こ]まない> うちに 買[か]い物[もの] を しよう。: Let's shop before the store gets crowded.
         wrong:
-          混[こ]む: "\"Before it happens\" needs the ない form with うちに."
+          混[こ]む: '"Before it happens" needs the ない form with うちに.'
           混[こ]んだ: The た form does not come before うちに here.
       - type:
           暗[くら]く <ならない> うちに 帰[かえ]りなさい。: Come home before it gets dark.

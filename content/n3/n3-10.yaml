@@ -371,7 +371,7 @@ passages:
       - しかし、三日[みっか] 待[ま]って も 返事[へんじ] が 来[こ]なかった。: But after three days there was still no reply.
       - 「いつ でも 相談[そうだん]して と 言[い]った くせに」 と 腹[はら]が立[た]って、教室[きょうしつ] で 会[あ]った 時[とき]、私[わたし] は 気[き]づかない ふり を した。: I was angry, thinking, "And she was the one who said I could talk to her any time," so when I saw her in class I pretended not to notice.
       - ¶ 授業[じゅぎょう] の 後[あと]、エマ が 来[き]て、厚[あつ]い 封筒[ふうとう] を 私[わたし] に 渡[わた]した。: After class, Emma came over and handed me a thick envelope.
-      - 「大事[だいじ] な 話[はなし] だった もの だ から、短[みじか]い 言葉[ことば] で 答[こた]えたくなかった の。」: "\"It was so important that I didn't want to answer in a few short words.\""
+      - 「大事[だいじ] な 話[はなし] だった もの だ から、短[みじか]い 言葉[ことば] で 答[こた]えたくなかった の。」: '"It was so important that I didn''t want to answer in a few short words."'
       - 中[なか] には、私[わたし] を 励[はげ]ます 言葉[ことば] が、辞書[じしょ] で 調[しら]べた インドネシア 語[ご] で 五枚[ごまい] も 書[か]いて あった。: Inside were five whole pages of encouragement, in Indonesian that she had looked up in a dictionary.
       - 無視[むし]された と 思[おも]った の は、私[わたし] の 誤解[ごかい] だった。: My belief that she had ignored me was a misunderstanding.
       - ¶ 私[わたし] は 疑[うたが]った こと を 正直[しょうじき] に 話[はな]して 謝[あやま]った。: I told her honestly that I had doubted her, and apologised.

@@ -407,7 +407,7 @@ grammar:
       - choose:
           彼[かれ] が <謝[あやま]らない> 限[かぎ]り、私[わたし] は 許[ゆる]さない。: I won't forgive him unless he apologises.
         wrong:
-          謝[あやま]る: "\"Unless\" needs the negative."
+          謝[あやま]る: '"Unless" needs the negative.'
           謝[あやま]らなくて: 限[かぎ]り cannot follow a て form.
       - type:
           部品[ぶひん] が <来[こ]ない> 限[かぎ]り、直[なお]せません。: We can't fix it unless the part comes.

@@ -233,6 +233,7 @@ grammar:
       - type:
           少[すこ]し <待[ま]って> いただける と 助[たす]かります。: It would help if you could wait a little.
         from: 待[ま]つ
+        also: おまち
         why: いただける follows the て form.
       - order:
           <郵便[ゆうびん] で / 送[おく]って / いただける と / 助[たす]かります>。: It would help if you could send it by post.
@@ -430,7 +431,7 @@ dialogues:
     title: Ani takes a message | Ani menerima pesan | အာနီ မှာစကား မှတ်တယ်
     scene: phone
     lines:
-      - (ani) はい、さくらホーム でございます。: Hello, this is Sakura Home.
+      - (ani) はい、さくらホーム の 事務所[じむしょ] でございます。: Hello. This is the Sakura Home office.
       - (man) 青木[あおき] と 申[もう]します。父[ちち] が お 世話[せわ] に なって おります。森[もり] さん は いらっしゃいます か。: My name is Aoki. Thank you for looking after my father. Is Ms Mori there?
       - (ani) 青木[あおき] 様[さま] の 息子[むすこ] さん で いらっしゃいます ね。あいにく 森[もり] は 外出[がいしゅつ]して おります。お 急[いそ]ぎ です か。: You are Mr Aoki's son. Unfortunately Mori is out. Is it urgent?
       - (man) いいえ。土曜日[どようび] の 訪問[ほうもん] を、翌日[よくじつ] の 同[おな]じ 時間[じかん] に ずらして いただける と 助[たす]かる の です が。: No. It would help if you could shift Saturday's visit to the same time the following day.

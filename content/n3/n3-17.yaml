@@ -348,7 +348,7 @@ grammar:
       - spot:
           川[かわ] に <沿[そ]って> 桜[さくら] が 咲[さ]いて いる。: Cherry trees are in bloom along the river.
         error: ついて の
-        why: "\"Along\" is に 沿[そ]って."
+        why: '"Along" is に 沿[そ]って.'
   hodo-wa-nai:
     means: nothing is as … as | tidak ada yang se-… | လောက် … တာ မရှိဘူး
     formation: noun + ほど + adjective + noun + は ない

@@ -256,7 +256,7 @@ grammar:
           しか: しか needs a negative.
           ずつ: ずつ follows an amount.
       - choose:
-          「ありがとう。」「こちら <こそ>、ありがとう。」: "\"Thank you.\" \"No, thank YOU.\""
+          「ありがとう。」「こちら <こそ>、ありがとう。」: '"Thank you." "No, thank YOU."'
         wrong:
           だけ: だけ means "only".
           ほど: ほど shows degree.
@@ -439,7 +439,7 @@ passages:
       - ¶ 後半[こうはん]、相手[あいて] の 足[あし] が 止[と]まる と、ミン 選手[せんしゅ] が ボール を 奪[うば]い、続[つづ]けて 二[ふた]つ の ゴール を 決[き]めて 逆転[ぎゃくてん]した。: In the second half, when the opponents' legs gave out, Min won the ball and scored twice running to turn the tables.
       - その 後[あと] は 全員[ぜんいん] で 声[こえ] を かけ 合[あ]い、終了[しゅうりょう] まで 守[まも]り 通[とお]した。: After that they all called to each other and defended right to the end.
       - ¶ 賞[しょう] を もらった ミン 選手[せんしゅ] は、こう 話[はな]した。: Min, who received a prize, said this.
-      - 「守備[しゅび] の みんな が 走[はし]って くれた から こそ、僕[ぼく] は 力[ちから] を 残[のこ]せました。拍手[はくしゅ] は みんな に お願[ねが]いします。」: "\"It was precisely because the defenders did the running that I could save my strength. Please give the applause to them.\""
+      - 「守備[しゅび] の みんな が 走[はし]って くれた から こそ、僕[ぼく] は 力[ちから] を 残[のこ]せました。拍手[はくしゅ] は みんな に お願[ねが]いします。」: '"It was precisely because the defenders did the running that I could save my strength. Please give the applause to them."'
     questions:
       - ask: 石川[いしかわ] さん の 作戦[さくせん] は どれ です か。
         right: 初[はじ]め は 守[まも]って、相手[あいて] が 疲[つか]れて から 攻[せ]める

@@ -407,7 +407,7 @@ passages:
       - ¶ 捨[す]てられなくて 小野[おの] さん に 相談[そうだん]する と、「帽子[ぼうし] なんか どう？」 と 言[い]われた。: Unable to throw it away, I asked Mrs Ono, who said, "How about something like a hat?"
       - 小野[おの] さん に 教[おそ]わり ながら、自分[じぶん] で 布[ぬの] の ように 切[き]って 縫[ぬ]う と、わりと 上手[じょうず] に できた。: With her teaching me, I cut and sewed it myself like cloth, and it turned out fairly well.
       - 写真[しゃしん] を 送[おく]る と、母[はは] から すぐ 返信[へんしん] が 来[き]た。: When I sent a photo, my mother replied at once.
-      - 「よく 似合[にあ]う。でも、体[からだ] が 寒[さむ]い でしょう。もう 一枚[いちまい] 編[あ]みます。」: "\"It suits you. But your body must be cold. I'll knit another.\""
+      - 「よく 似合[にあ]う。でも、体[からだ] が 寒[さむ]い でしょう。もう 一枚[いちまい] 編[あ]みます。」: '"It suits you. But your body must be cold. I''ll knit another."'
     questions:
       - ask: この 人[ひと] は 縮[ちぢ]んだ セーター を どう しました か。
         right: 自分[じぶん] で 帽子[ぼうし] に 変[か]えた

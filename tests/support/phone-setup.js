@@ -7,6 +7,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 jest.mock("expo-video", () => ({}));
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("@/lib/audio", () => ({ playClip: jest.fn(async () => "ended"), stopAudio() {}, preloadPack() {} }));
 jest.mock("@/lib/api-client", () => ({ api: new (require("./stand-in-api").StandInApi)() }));
