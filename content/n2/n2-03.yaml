@@ -403,7 +403,7 @@ passages:
     title: An email about a delay | Surel tentang keterlambatan | နောက်ကျမှုအကြောင်း အီးမေးလ်
     lines:
       - ¶ 件名[けんめい]、 車[くるま]いす の 納期[のうき] に 関[かん]して の お 願[ねが]い: "Subject: a request about the delivery date of your wheelchairs"
-      - ¶ さくらホーム 森[もり] 様[さま]: To Ms Mori, Sakura Home
+      - ¶ さくらホーム 事務所[じむしょ] 森[もり] 様[さま]: To Ms Mori, Sakura Home office
       - ¶ いつも 弊社[へいしゃ] の 製品[せいひん] を ご 利用[りよう] いただき、 誠[まこと]に ありがとうございます。: Thank you very much for always using our products.
       - ¶ 先日[せんじつ] ご 注文[ちゅうもん] いただいた 車[くるま]いす 五台[ごだい] です が、 台風[たいふう] の 影響[えいきょう] で 部品[ぶひん] の 到着[とうちゃく] が 遅[おく]れて おります。: Regarding the five wheelchairs you ordered the other day, parts have been held up by the typhoon.
       - 二台[にだい] は 予定[よてい] どおり 今月[こんげつ] 十五日[じゅうごにち] に お 届[とど]けできる ものの、 残[のこ]り の 三台[さんだい] は 来月[らいげつ] の 初旬[しょじゅん] に なる こと が 分[わ]かり、 取[と]り急[いそ]ぎ ご 連絡[れんらく]した 次第[しだい] です。: We have learned that, while two can be delivered on the 15th as planned, the other three will come at the start of next month, and so we are writing in haste.

@@ -392,7 +392,7 @@ dialogues:
     title: Is it broken? | Apakah patah? | အရိုးကျိုးသွားတာလား
     scene: clinic
     lines:
-      - (woman) 今日[きょう] は どう しました か。: What seems to be the trouble today?
+      - (woman) お 待[ま]たせしました。どう しました か。: Sorry to keep you waiting. What seems to be the trouble?
       - (min) 昨日[きのう] サッカー で 転[ころ]んで、右[みぎ] の 足[あし] が ずきずき 痛[いた]む んです。眠[ねむ]れない くらい でした。: I fell playing football yesterday, and my right foot is throbbing. It was so bad that I couldn't sleep.
       - (woman) かなり 腫[は]れて います ね。指[ゆび] は しびれて いません か。: It's quite swollen. Are your toes numb at all?
       - (min) いいえ。先生[せんせい]、骨折[こっせつ] でしょう か。心配[しんぱい] で たまらなくて。: No. Doctor, is it broken? I'm worried sick.

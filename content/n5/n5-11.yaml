@@ -401,6 +401,7 @@ dialogues:
       - (ani) デパート で 買[か]いました か。: Did you buy it at the department store? | Beli di toserba? | ကုန်တိုက်မှာ ဝယ်တာလား။
       - (ken) いいえ、 先月[せんげつ]、 友達[ともだち] が くれました。: No, a friend gave it to me last month. | Tidak, diberi teman bulan lalu. | ဟင့်အင်း၊ ပြီးခဲ့တဲ့လက သူငယ်ချင်း ပေးတာပါ။
       - (ani) あれっ。 ケン さん、 これ、 去年[きょねん] の カレンダー です よ。: Hang on. Ken, this is last year's calendar. | Lho. Ken, ini kalender tahun lalu. | ဟယ်။ ကဲန်ဆန်း၊ ဒါ မနှစ်က ပြက္ခဒိန်ကြီး။
+      - (ken) えっ、ほんとう です か。すみません。: What, really? I'm sorry. | Hah, benarkah? Maaf. | ဟင်၊ တကယ်လား။ တောင်းပန်ပါတယ်။
     questions:
       - ask: How did Ken get the calendar? | Bagaimana Ken mendapat kalender itu? | ကဲန် ပြက္ခဒိန်ကို ဘယ်လို ရသလဲ။
         right: 友達[ともだち] に もらいました。

@@ -381,7 +381,7 @@ dialogues:
     lines:
       - (ken) すみません、 おなか が 痛[いた]くて、 気分[きぶん] が 悪[わる]い です。: Excuse me, my stomach hurts and I feel sick. | Permisi, perut saya sakit dan mual. | တစ်ဆိတ်လောက်၊ ဗိုက်နာပြီး နေမကောင်းလို့ပါ။
       - (woman) 保険証[ほけんしょう] を 出[だ]して ください。: Your insurance card, please. | Tolong serahkan kartu asuransi. | အာမခံကတ် ပေးပါ။
-      - (ken) はい、 どうぞ。: Here you are. | Ini, silakan. | ဒီမှာပါ။
+      - (ken) はい、 これ です。: Yes, here it is. | Ya, ini. | ဟုတ်ကဲ့၊ ဒီမှာပါ။
       - (woman) これ は 電車[でんしゃ] の きっぷ です よ。: This is a train ticket. | Ini tiket kereta. | ဒါ ရထားလက်မှတ်ပါ။
       - (ken) あっ、 うち に 忘[わす]れました。 帰[かえ]らなければ なりません か。: Oh, I left it at home. Do I have to go back? | Ah, tertinggal di rumah. Haruskah saya pulang? | ဟာ၊ အိမ်မှာ မေ့ခဲ့တယ်။ ပြန်ရမလား။
       - (woman) 帰[かえ]らなくて も いい です。 でも、 今日[きょう] は 全部[ぜんぶ] 自分[じぶん] で 払[はら]って ください。: No need. But today you must pay the full cost yourself. | Tidak perlu. Tetapi hari ini bayar penuh sendiri. | မပြန်လည်း ရပါတယ်။ ဒါပေမဲ့ ဒီနေ့ အကုန် ကိုယ်တိုင် ပေးပါ။

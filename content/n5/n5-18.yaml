@@ -321,6 +321,7 @@ passages:
       - ¶ 金曜日[きんようび] の 試験[しけん] は、 いつも の 教室[きょうしつ] の 隣[となり] で します。: Friday's exam is next door to the usual classroom. | Ujian Jumat diadakan di sebelah kelas biasa. | သောကြာ စာမေးပွဲကို ခါတိုင်းအခန်းရဲ့ ဘေးမှာ စစ်ပါမယ်။
       - 問題[もんだい] の 半分[はんぶん] は 教科書[きょうかしょ] で 習[なら]った 言葉[ことば] で、 半分[はんぶん] は 作文[さくぶん] です。: Half is words from the textbook, and half is composition. | Separuh soal kata dari buku, separuh karangan. | တစ်ဝက်က ဖတ်စာထဲက စကားလုံး၊ တစ်ဝက်က စာစီစာကုံးပါ။
       - 鉛筆[えんぴつ] と 消[け]しゴム が 必要[ひつよう] です。 辞書[じしょ] で 調[しら]べて は いけません。: You need a pencil and eraser. You must not use a dictionary. | Perlu pensil dan penghapus. Dilarang membuka kamus. | ခဲတံနဲ့ ခဲဖျက် လိုပါတယ်။ အဘိဓာန် မကြည့်ရပါဘူး။
+      - みんな、頑張[がんば]って ください。: Do your best, everyone. | Semuanya, berusahalah sebaik-baiknya. | အားလုံး ကြိုးစားကြပါ။
     questions:
       - ask: What is banned? | Apa yang dilarang? | ဘာ မသုံးရလဲ။
         right: 辞書[じしょ]

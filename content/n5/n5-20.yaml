@@ -301,6 +301,7 @@ dialogues:
       - (ken) 僕[ぼく] を 待[ま]たないで 食[た]べて。 卵焼[たまごや]き は ある？: Eat without waiting for me. Is there omelette? | Makan saja tanpa menungguku. Ada telur dadar? | မစောင့်ဘဲ စားကြ။ ကြက်ဥလိပ် ရှိလား။
       - (ani) うん、 もちろん。 でも、 一[ひと]つ しか ない よ。: Of course. But there's only one. | Tentu. Tapi tinggal satu. | ရှိတာပေါ့။ တစ်ခုပဲနော်။
       - (ken) えっ。 じゃあ、 走[はし]る！: What? Then I'll run! | Hah? Aku lari, deh! | ဟင်။ ဒါဆို ပြေးလာမယ်။
+      - (ani) 危[あぶ]ない から、ゆっくり 来[き]て ね。: It's dangerous, so take your time coming. | Berbahaya, jadi pelan-pelan saja ke sini. | အန္တရာယ်ရှိလို့ ဖြည်းဖြည်းပဲ လာနော်။
     questions:
       - ask: Why is Ken late? | Mengapa Ken telat? | ကဲန် ဘာလို့ နောက်ကျလဲ။
         right: バス が 来[こ]ない。
