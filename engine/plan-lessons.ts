@@ -33,7 +33,7 @@ const TRIMMED = 0.75;
 const STRETCHED = 1.3;
 const WEAK_BELOW_ACCURACY = 0.78;
 /** Every other skill waits for the letters. */
-const KANA_URGENCY = 3;
+const KANA_URGENCY = 6;
 
 const SKILL_OF_SLIP: Record<Slip, Skill> = {
   "long-vowel": "listening",

@@ -10,8 +10,8 @@ import { isSkipped } from "../stations";
 /** What a lesson is about, and the chapters to load for it, its own first. */
 export type Sources = { itemIds: string[]; chapterIds: string[] };
 
-// Each chapter is a shard to load before the lesson opens.
-const MOST_CHAPTERS = 4;
+// Each chapter is a shard to load before the lesson opens, but too few leave a scattered backlog out of reach.
+const MOST_CHAPTERS = 10;
 const MOST_ITEMS = 30;
 const LESSONS_RECALLED = 6;
 

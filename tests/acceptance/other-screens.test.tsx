@@ -164,7 +164,7 @@ test("a passed exam opens the next station", async () => {
 });
 
 describe("reminders", () => {
-  const toggle = (on) => act(async () => fireEvent(await screen.findByRole("switch"), "valueChange", on));
+  const toggle = (on) => act(async () => fireEvent(await screen.findByLabelText("Daily reminder"), "valueChange", on));
   const days = () => system.scheduled.map(({ trigger }) => studyDayOf(trigger.date));
   beforeEach(() => Object.assign(system, { status: "undetermined", answer: "granted" }));
 

@@ -113,14 +113,14 @@ describe("kanji search", () => {
   test("covers the 2,136 jōyō kanji", () => expect(found("")).toHaveLength(2136));
 
   test.each([
-    ["water"],
-    ["Water "],
-    ["mizu"],
-    ["みず"],
-    ["ミズ"],
-    ["スイ"],
-    ["ｍｉｚｕ"],
-    ["水"],
+    ["water", "en"],
+    ["Water ", "en"],
+    ["mizu", "en"],
+    ["みず", "en"],
+    ["ミズ", "en"],
+    ["スイ", "en"],
+    ["ｍｉｚｕ", "en"],
+    ["水", "en"],
     ["air", "id"],
     ["ရေ", "my"],
   ])("finds 水 first by '%s'", (query, language) => {
