@@ -183,7 +183,10 @@ class DayDraft {
     const share = this.workLeft[skill] / (sum(Object.values(this.workLeft)) || 1);
     const chapterOf = (each: Skill) => this.waiting[each][0]?.chapterNumber ?? Number.POSITIVE_INFINITY;
     const chaptersAhead = this.waiting[skill][0] ? chapterOf(skill) - Math.min(...SKILLS.map(chapterOf)) : 0;
-    const urge = share * (this.teachesKana(skill) ? KANA_URGENCY : 1) + this.weaknessOf(skill);
+    // After two kana lessons, a beginner should get to read words with them.
+    const wordsAreOwed = this.timesToday.kanji >= 2 && !this.canPractise("vocab");
+    const boost = this.teachesKana(skill) ? (wordsAreOwed ? 0 : KANA_URGENCY) : 1;
+    const urge = share * boost + this.weaknessOf(skill);
     return urge / monotony / (1 + chaptersAhead / 2);
   }
 
